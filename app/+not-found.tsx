@@ -1,0 +1,1 @@
+export { DeadEndScreen as default } from "@/domains/shell/components/DeadEndScreen";

@@ -1,0 +1,1 @@
+export { ReleaseEditorScreen as default } from "@/domains/editing/components/ReleaseEditorScreen";

@@ -1,0 +1,1 @@
+export { CsvExportScreen as default } from "@/domains/export/components/CsvExportScreen";

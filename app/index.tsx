@@ -1,0 +1,1 @@
+export { ReleaseListScreen as default } from "@/domains/review/components/list/ReleaseListScreen";

@@ -1,0 +1,1 @@
+export { ReleaseDetailScreen as default } from "@/domains/review/components/detail/ReleaseDetailScreen";

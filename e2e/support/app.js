@@ -1,0 +1,93 @@
+const playwright = require("@playwright/test");
+
+const { expect } = playwright;
+
+/** Drives the app in one tab, as a person with a touch screen would. */
+class App {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** Stores `releases` and any other keys, and launches. Strings are stored as they are. */
+  async launch(releases, { url = "/", ...others } = {}) {
+    const entries = Object.entries({ ...(releases && { "releases.v1": releases }), ...others }).map(
+      ([key, value]) => [key, typeof value === "string" ? value : JSON.stringify(value)]
+    );
+    await this.page.goto("/metadata.json");
+    await this.page.evaluate(
+      (all) => all.forEach((entry) => localStorage.setItem(...entry)),
+      entries
+    );
+    await this.page.goto(url);
+    await expect(this.page.getByRole("main")).toBeVisible();
+  }
+
+  /** Covered screens stay mounted, so both of these find only what can be seen. */
+  id(testID) {
+    return this.page.getByTestId(testID).filter({ visible: true });
+  }
+
+  text(words) {
+    return this.page.getByText(words, { exact: true }).filter({ visible: true });
+  }
+
+  row({ id }) {
+    return this.id(`release-row-${id}`);
+  }
+
+  async tap(...testIDs) {
+    for (const testID of testIDs) await this.id(testID).tap();
+  }
+
+  /** The ids of the mounted rows, from the top. Recycled rows are out of order in the page. */
+  rowIds() {
+    return this.id(/^release-row-/).evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.dataset.testid.replace("release-row-", ""))
+    );
+  }
+
+  stored(key = "releases.v1") {
+    return this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+  }
+
+  clipboard() {
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+
+  scrollListTo(offset) {
+    return this.id("release-list").evaluate((list, top) => (list.scrollTop = top), offset);
+  }
+
+  /** Drags a finger from the middle of `target`. With no distance, it is a long press. */
+  async drag(target, { right = 0, down = 0 } = {}) {
+    await target.tap({ trial: true });
+    const box = await target.boundingBox();
+    const [x, y] = [box.x + box.width / 2 - right / 2, box.y + box.height - 24];
+    const screen = await this.page.context().newCDPSession(this.page);
+    const touch = (type, ...touchPoints) =>
+      screen.send("Input.dispatchTouchEvent", { type, touchPoints });
+
+    await touch("touchStart", { x, y });
+    if (right === 0 && down === 0) await this.page.waitForTimeout(800);
+    for (let step = 1; step <= 8; step++) {
+      await touch("touchMove", { x: x + (right * step) / 8, y: y + (down * step) / 8 });
+    }
+    await touch("touchEnd");
+    await screen.detach();
+  }
+}
+
+/** Every test also fails on an uncaught error or a console error. */
+const test = playwright.test.extend({
+  app: async ({ page }, run) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    await run(new App(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+module.exports = { App, expect, test };

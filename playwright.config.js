@@ -1,0 +1,27 @@
+const { defineConfig, devices } = require("@playwright/test");
+
+const { launchOptions } = require("./e2e/support/chromium");
+
+const ADDRESS = "127.0.0.1:8099";
+
+module.exports = defineConfig({
+  testDir: "e2e",
+  testMatch: "*.spec.js",
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    ...devices["Pixel 7"],
+    baseURL: `http://${ADDRESS}`,
+    launchOptions,
+    permissions: ["clipboard-read", "clipboard-write"],
+  },
+  webServer: {
+    command: `serve dist --listen tcp://${ADDRESS} --no-clipboard`,
+    cwd: __dirname,
+    env: { NO_UPDATE_CHECK: "1" },
+    url: `http://${ADDRESS}`,
+  },
+});

@@ -1,0 +1,6 @@
+// Expo's CLI with no account, no calls to Expo's servers and no telemetry, on any shell.
+require("./install-if-missing");
+
+process.env.EXPO_OFFLINE = "1";
+process.env.EXPO_NO_TELEMETRY = "1";
+require("expo/bin/cli");

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { themed } from "@/theme/themed";
+import { across, corner, space } from "@/theme/tokens";
+
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+
+import { Announcement } from "./Announcement";
+
+interface ToastProps {
+  tone: "success" | "danger";
+  title: string;
+  detail?: string;
+  action?: ReactNode;
+}
+
+export function Toast({ tone, title, detail, action }: ToastProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Announcement
+      text={detail ? `${title}. ${detail}` : title}
+      testID="toast"
+      style={[styles.toast, styles[tone]]}
+    >
+      <Icon name={tone === "success" ? "checkmark-circle" : "alert-circle"} color={tone} />
+      <View style={styles.words}>
+        <Text variant="label">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && <View>{action}</View>}
+    </Announcement>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    toast: {
+      ...across,
+      gap: space.sm,
+      minHeight: 52,
+      paddingLeft: space.md,
+      paddingRight: space.sm,
+      backgroundColor: palette.raised,
+      borderLeftWidth: 4,
+      borderRadius: corner.control,
+      boxShadow: `0 2px 16px ${palette.deepShadow}`,
+    },
+    success: { borderLeftColor: palette.success },
+    danger: { borderLeftColor: palette.danger },
+    words: { flex: 1, paddingVertical: space.sm },
+  })
+);

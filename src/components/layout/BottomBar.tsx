@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { themed } from "@/theme/themed";
+import { column, space } from "@/theme/tokens";
+
+export function BottomBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    bar: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.divider },
+    content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md },
+  })
+);

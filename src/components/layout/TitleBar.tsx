@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { themed } from "@/theme/themed";
+import { across, column, space } from "@/theme/tokens";
+
+import { Text } from "../ui/Text";
+
+interface TitleBarProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.content}>
+        <View style={styles.side}>{leading}</View>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" style={styles.centred}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text aria-live="polite" variant="caption" color="secondary" style={styles.centred}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.divider },
+    content: { ...across, ...column, minHeight: 56, paddingHorizontal: space.sm },
+    // Equal sides centre the title. A side grows past its share only when large text needs it to.
+    side: { ...across, minWidth: "32%" },
+    trailing: { justifyContent: "flex-end" },
+    titles: { flex: 1, paddingVertical: space.xs },
+    centred: { textAlign: "center" },
+  })
+);

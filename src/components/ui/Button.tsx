@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { ColorRole } from "@/theme/palette";
+import { themed } from "@/theme/themed";
+import { across, corner, space, THUMB } from "@/theme/tokens";
+
+import { Icon, type IconName } from "./Icon";
+import { Springy } from "./Springy";
+import { Text } from "./Text";
+
+type Kind = "solid" | "outline" | "plain" | "dangerSolid" | "dangerOutline";
+
+const INK: Record<Kind, ColorRole> = {
+  solid: "onSolid",
+  outline: "primary",
+  plain: "primary",
+  dangerSolid: "onSolid",
+  dangerOutline: "dangerText",
+};
+
+interface ButtonProps {
+  title: string;
+  /** What a screen reader says, where the title needs its context. */
+  label?: string;
+  kind?: Kind;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Shares its row equally with the other buttons, and wraps below them if its title needs to. */
+  fills?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+  testID?: string;
+}
+
+export function Button({
+  title,
+  label = title,
+  kind = "outline",
+  icon,
+  trailingIcon,
+  fills,
+  disabled,
+  ...rest
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Springy
+      {...rest}
+      label={label}
+      disabled={disabled}
+      placement={[fills && styles.fills, disabled && styles.disabled]}
+      style={[styles.button, styles[kind]]}
+    >
+      {icon && <Icon name={icon} color={INK[kind]} />}
+      <Text variant="strong" color={INK[kind]} style={styles.title}>
+        {title}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={INK[kind]} />}
+    </Springy>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    button: {
+      ...across,
+      flexGrow: 1,
+      justifyContent: "center",
+      gap: space.xs,
+      minHeight: THUMB,
+      minWidth: THUMB,
+      paddingHorizontal: space.md,
+      paddingVertical: space.xs,
+      borderRadius: corner.control,
+    },
+    fills: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+    disabled: { opacity: 0.4 },
+    title: { flexShrink: 1, textAlign: "center" },
+    solid: { backgroundColor: palette.primary, paddingHorizontal: space.lg },
+    outline: { borderWidth: 1, borderColor: palette.primary },
+    plain: { paddingHorizontal: space.sm },
+    dangerSolid: { backgroundColor: palette.dangerSolid },
+    dangerOutline: { borderWidth: 1, borderColor: palette.dangerText },
+  })
+);

@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { themed } from "@/theme/themed";
+import { cardSurface, space } from "@/theme/tokens";
+
+export function Card({ style, ...rest }: ViewProps): ReactNode {
+  const styles = useStyles();
+  return <View {...rest} style={[styles.card, style]} />;
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({ card: { ...cardSurface(palette), gap: space.lg, padding: space.lg } })
+);

@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+
+import { THUMB } from "@/theme/tokens";
+
+const DOUBLE_TAP_MS = 300;
+const RECENT_MS = 1000;
+
+let lastPress: { x: number; y: number; time: number } | undefined;
+
+export function notePress(event: GestureResponderEvent | undefined): void {
+  const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+  // A press from the keyboard has no position.
+  lastPress = x || y ? { x, y, time: Date.now() } : undefined;
+}
+
+function recentPress(): typeof lastPress {
+  return lastPress && Date.now() - lastPress.time < RECENT_MS ? lastPress : undefined;
+}
+
+/**
+ * Covers the spot that was just tapped, for a moment after it mounts. The second half of a double
+ * tap then misses whatever control the new screen or sheet has put under the finger.
+ */
+export function DoubleTapGuard(): ReactNode {
+  const [spot, setSpot] = useState(recentPress);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSpot(undefined), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return spot && <View collapsable={false} style={[styles.cover, { left: spot.x, top: spot.y }]} />;
+}
+
+const styles = StyleSheet.create({
+  cover: { position: "absolute", width: THUMB, height: THUMB, margin: -THUMB / 2, zIndex: 1 },
+});

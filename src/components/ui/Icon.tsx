@@ -1,0 +1,35 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactNode } from "react";
+import { StyleSheet, Text } from "react-native";
+
+import { useInk } from "@/theme/ink";
+import type { ColorRole } from "@/theme/palette";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export const ICON_FONT = Ionicons.font;
+
+interface IconProps {
+  name: IconName;
+  color: ColorRole;
+  size?: keyof typeof styles;
+}
+
+/** One glyph of a font that is loaded at launch: cheaper in a list than Ionicons' own component. */
+export function Icon({ name, color, size = "medium" }: IconProps): ReactNode {
+  const ink = useInk();
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles[size], ink[color]]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+}
+
+const glyph = { fontFamily: Ionicons.getFontFamily(), userSelect: "none" } as const;
+
+const styles = StyleSheet.create({
+  small: { ...glyph, fontSize: 14 },
+  medium: { ...glyph, fontSize: 18 },
+  large: { ...glyph, fontSize: 24 },
+  huge: { ...glyph, fontSize: 32 },
+});

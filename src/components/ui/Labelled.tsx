@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { across, space } from "@/theme/tokens";
+
+import { Text } from "./Text";
+
+interface LabelledProps {
+  label: string;
+  /** A few words at the far end of the label's line. */
+  aside?: string;
+  children: ReactNode;
+}
+
+export function Labelled({ label, aside, children }: LabelledProps): ReactNode {
+  return (
+    <View style={styles.group}>
+      <View style={styles.line}>
+        <Text variant="label">{label}</Text>
+        {aside !== undefined && (
+          <Text variant="caption" color="secondary">
+            {aside}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  line: { ...across, flexWrap: "wrap", justifyContent: "space-between", columnGap: space.sm },
+});

@@ -1,0 +1,24 @@
+import { useState, type ReactNode } from "react";
+import { Animated, Platform, type StyleProp, type ViewStyle } from "react-native";
+
+import { prefersStillness } from "./motion";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface SpringyProps extends TouchableProps {
+  /** Places the control in its parent. `style` draws it. */
+  placement?: StyleProp<ViewStyle>;
+}
+
+/** A control that gives a little under the finger. */
+export function Springy({ placement, ...rest }: SpringyProps): ReactNode {
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue: number): void => {
+    if (prefersStillness()) return;
+    Animated.spring(scale, { toValue, speed: 40, useNativeDriver: Platform.OS !== "web" }).start();
+  };
+  return (
+    <Animated.View style={[placement, { transform: [{ scale }] }]}>
+      <Touchable {...rest} onPressIn={() => springTo(0.96)} onPressOut={() => springTo(1)} />
+    </Animated.View>
+  );
+}

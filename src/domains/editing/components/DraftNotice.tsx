@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/feedback/Notice";
+import { useRoutes } from "@/domains/shell/hooks/useRoutes";
+import { discardDraft } from "@/store/editorActions";
+import { useNotebook } from "@/store/state";
+
+/** Offers back the text of an editor that was open when the app ended. */
+export function DraftNotice(): ReactNode {
+  const draft = useNotebook(({ drafts, recoveredDraftIds }) =>
+    drafts.find(({ id }) => recoveredDraftIds.includes(id))
+  );
+  const { openEditor } = useRoutes();
+  if (!draft) return null;
+
+  const label = draft.values.label.trim();
+  return (
+    <Notice
+      tone="info"
+      title="Unsaved draft"
+      detail={`The app closed while you were editing ${label ? `“${label}”` : "a release"}.`}
+      actions={[
+        { title: "Resume", onPress: () => openEditor({ draft: draft.id }), testID: "draft-resume" },
+        { title: "Discard", onPress: () => discardDraft(draft.id), testID: "draft-discard" },
+      ]}
+    />
+  );
+}

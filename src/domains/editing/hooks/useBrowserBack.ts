@@ -1,0 +1,2 @@
+/** On phones every way back goes through the navigator. */
+export function useBrowserBack(_isBlocked: boolean, _onBlocked: () => void): void {}

@@ -1,0 +1,80 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { useEffect, useRef, useState } from "react";
+import { useForm, type Control, type Resolver } from "react-hook-form";
+
+import type { Note } from "@/domains/releases/types/fields";
+import type { ReleaseFields } from "@/domains/releases/types/release";
+import { useRoutes } from "@/domains/shell/hooks/useRoutes";
+import { discardDraft, keepDraft, saveDraft } from "@/store/editorActions";
+import { useNotebook } from "@/store/state";
+
+import type { Draft } from "../types/draft";
+import { editorFormSchema } from "../types/form";
+
+import { useLeaveGuard } from "./useLeaveGuard";
+
+const resolver = standardSchemaResolver(editorFormSchema) as Resolver<ReleaseFields>;
+
+interface Editor {
+  control: Control<ReleaseFields>;
+  focus: (field: Note) => void;
+  /** Whether "Discard changes?" is being asked. */
+  isAsking: boolean;
+  save: () => void;
+  cancel: () => void;
+  discard: () => void;
+  keepEditing: () => void;
+}
+
+/** The form, its stored draft and the ways out. */
+export function useEditor(draft: Draft): Editor {
+  const { control, handleSubmit, setFocus, subscribe } = useForm<ReleaseFields>({
+    defaultValues: draft.values,
+    mode: "all",
+    resolver,
+  });
+  const { back } = useRoutes();
+  const [phase, setPhase] = useState<"editing" | "asking" | "leaving">("editing");
+  // State arrives a render too late for a second tap, or for a keystroke during the way out.
+  const isFinished = useRef(false);
+  const hasChanges = useNotebook((state) => state.drafts.some(({ id }) => id === draft.id));
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          if (!isFinished.current) keepDraft({ ...draft, values: { ...values } });
+        },
+      }),
+    [subscribe, draft]
+  );
+
+  useLeaveGuard(hasChanges && phase !== "leaving", () => setPhase("asking"));
+
+  // Runs after the render that lifts the guard.
+  useEffect(() => {
+    if (phase === "leaving") back();
+  }, [phase, back]);
+
+  const finish = (): void => {
+    isFinished.current = true;
+    setPhase("leaving");
+  };
+
+  return {
+    control,
+    focus: setFocus,
+    isAsking: phase === "asking",
+    save: () =>
+      void handleSubmit((fields) => {
+        if (!isFinished.current && saveDraft(draft, fields)) finish();
+      })(),
+    cancel: back,
+    discard: () => {
+      discardDraft(draft.id);
+      finish();
+    },
+    keepEditing: () => setPhase("editing"),
+  };
+}

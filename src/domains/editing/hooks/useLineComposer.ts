@@ -1,0 +1,54 @@
+import { useState } from "react";
+
+import type { LongNote } from "@/domains/releases/types/fields";
+import type { Release } from "@/domains/releases/types/release";
+import { addLine } from "@/store/releaseActions";
+import { counted } from "@/utils/text";
+
+import { useLeaveGuard } from "./useLeaveGuard";
+
+export interface LineComposer {
+  text: string;
+  error: string | undefined;
+  hasText: boolean;
+  isAsking: boolean;
+  type: (text: string) => void;
+  add: (field: LongNote) => void;
+  /** Asks first if there is text. */
+  requestClose: () => void;
+  close: () => void;
+  keepEditing: () => void;
+}
+
+/** The text of a line that is being added to one of the release's long notes. */
+export function useLineComposer(release: Release, onClose: () => void): LineComposer {
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+  const [isAsking, setIsAsking] = useState(false);
+  const hasText = text.trim() !== "";
+
+  useLeaveGuard(hasText, () => setIsAsking(true));
+
+  return {
+    text,
+    error,
+    hasText,
+    isAsking,
+    type: (typed) => {
+      setText(typed);
+      setError(undefined);
+    },
+    add: (field) => {
+      if (!hasText) return;
+      const line = addLine(release, field, text);
+      if (line.kind === "fits") onClose();
+      else
+        setError(
+          `This line does not fit. The note has room for ${counted(line.room, "more character")}.`
+        );
+    },
+    requestClose: () => (hasText ? setIsAsking(true) : onClose()),
+    close: onClose,
+    keepEditing: () => setIsAsking(false),
+  };
+}

@@ -1,0 +1,12 @@
+import * as z from "zod/mini";
+
+import { releaseFieldsSchema } from "@/domains/releases/types/release";
+import { singleLine } from "@/utils/text";
+
+const oneLine = z.string().check(z.overwrite(singleLine));
+
+export const editorFormSchema = z.extend(releaseFieldsSchema, {
+  label: oneLine.check(z.trim(), z.minLength(1, "Enter a label.")),
+  versionNote: oneLine,
+  platformNote: oneLine,
+});

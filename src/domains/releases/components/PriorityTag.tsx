@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text } from "react-native";
+
+import { stylesFor, themed } from "@/theme/themed";
+import { corner, space, type } from "@/theme/tokens";
+
+import { PRIORITIES, type Priority } from "../types/fields";
+import { VALUE_NAMES } from "../utils/names";
+
+export function PriorityTag({ priority }: { priority: Priority }): ReactNode {
+  const styles = useStyles();
+  return <Text style={styles[priority]}>{VALUE_NAMES[priority]}</Text>;
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create(
+    stylesFor(PRIORITIES, (priority) => ({
+      ...type.overline,
+      paddingHorizontal: space.sm,
+      paddingVertical: 2,
+      color: priority === "critical" ? palette.onSolid : palette[priority],
+      backgroundColor: priority === "critical" ? palette.critical : "transparent",
+      borderColor: palette[priority],
+      borderRadius: corner.pill,
+      borderWidth: 1,
+    }))
+  )
+);

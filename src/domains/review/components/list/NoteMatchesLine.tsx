@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { afterPaint } from "@/services/afterPaint";
+import { includeNotes } from "@/store/reviewActions";
+import { selectNeedle, selectNoteOnlyCount } from "@/store/selectors";
+import { getState, useNotebook } from "@/store/state";
+import { across, space, THUMB } from "@/theme/tokens";
+import { withCommas } from "@/utils/text";
+
+/** Offers the rows that match the search only in their long notes. */
+export function NoteMatchesLine(): ReactNode {
+  const isOffered = useNotebook(
+    (state) => selectNeedle(state) !== "" && !state.filter.includesNotes
+  );
+  return isOffered && <Offer />;
+}
+
+function Offer(): ReactNode {
+  const filter = useNotebook((state) => state.filter);
+  const releases = useNotebook((state) => state.releases);
+  const [count, setCount] = useState(0);
+
+  // The notes are most of the notebook's text, so they are searched after the keystroke has shown.
+  useEffect(() => {
+    let isCurrent = true;
+    void afterPaint().then(() => {
+      if (isCurrent) setCount(selectNoteOnlyCount(getState()));
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [filter, releases]);
+
+  if (count === 0) return null;
+  const words = `${withCommas(count)} more ${count === 1 ? "matches" : "match"} in notes`;
+  return (
+    <Touchable label={words} onPress={includeNotes} testID="search-notes" style={styles.line}>
+      <Icon name="document-text-outline" color="primary" />
+      <Text variant="label" color="primary">
+        {words}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...across, gap: space.sm, minHeight: THUMB, marginVertical: -space.xs },
+});

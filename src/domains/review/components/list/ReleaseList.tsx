@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useRef, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useRoutes } from "@/domains/shell/hooks/useRoutes";
+import { setSwipedRow, startWalk } from "@/store/reviewActions";
+import { selectEntries } from "@/store/selectors";
+import { useNotebook } from "@/store/state";
+
+import { useListPosition } from "../../hooks/useListPosition";
+import { useToday } from "../../hooks/useToday";
+import type { Entry } from "../../types/review";
+import { isSection } from "../../utils/sections";
+import { ReleaseRow } from "../row/ReleaseRow";
+import { SwipeArea } from "../row/SwipeArea";
+
+import { EmptyList } from "./EmptyList";
+import { GroupHeading } from "./GroupHeading";
+
+/** Lets the last row scroll clear of the add button. */
+const END_SPACE = 88;
+const DRAW_DISTANCE = 200;
+// With FlashList's default, a re-sort or a cleared search follows the old top row down the list.
+const STAY_AT_OFFSET = { disabled: true };
+
+const keyOf = (entry: Entry): string => entry.id;
+const typeOf = (entry: Entry): string => (isSection(entry) ? "section" : "row");
+
+export function ReleaseList(): ReactNode {
+  const list = useRef<FlashListRef<Entry>>(null);
+  const entries = useNotebook(selectEntries);
+  const { pinned, onScroll, foldPinned, entryAt } = useListPosition(list, entries);
+  const { openRelease } = useRoutes();
+  const { bottom } = useSafeAreaInsets();
+  const today = useToday();
+
+  const open = (id: string): void => {
+    startWalk();
+    openRelease(id);
+  };
+  const renderItem: ListRenderItem<Entry> = ({ item }) =>
+    isSection(item) ? (
+      <GroupHeading section={item} />
+    ) : (
+      <ReleaseRow release={item} today={today} onOpen={open} />
+    );
+
+  return (
+    <View style={styles.area}>
+      <SwipeArea entryAt={entryAt}>
+        <FlashList
+          ref={list}
+          data={entries}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={STAY_AT_OFFSET}
+          ListEmptyComponent={EmptyList}
+          contentContainerStyle={{ paddingBottom: bottom + END_SPACE }}
+          keyboardShouldPersistTaps="handled"
+          onScroll={onScroll}
+          onScrollBeginDrag={() => setSwipedRow(null)}
+          testID="release-list"
+        />
+      </SwipeArea>
+      {pinned && (
+        <View style={styles.pinned}>
+          <GroupHeading section={pinned} onFold={foldPinned} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  pinned: { position: "absolute", top: 0, left: 0, right: 0 },
+});

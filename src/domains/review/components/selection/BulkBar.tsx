@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Sheet } from "@/components/feedback/Sheet";
+import { BottomBar } from "@/components/layout/BottomBar";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { ChoicePicker } from "@/domains/releases/components/ChoicePicker";
+import { DeleteQuestion } from "@/domains/releases/components/DeleteQuestion";
+import { setChoice } from "@/store/releaseActions";
+import { endSelection } from "@/store/selectionActions";
+import { selectSelected } from "@/store/selectors";
+import { useNotebook } from "@/store/state";
+import { THUMB } from "@/theme/tokens";
+import { counted } from "@/utils/text";
+
+const ACTIONS = [
+  {
+    prompt: "status",
+    title: "Status",
+    icon: "flag-outline",
+    color: "primary",
+    testID: "bulk-status",
+  },
+  {
+    prompt: "checklistState",
+    title: "Checklist",
+    icon: "list-outline",
+    color: "primary",
+    testID: "bulk-checklist",
+  },
+  {
+    prompt: "delete",
+    title: "Delete",
+    icon: "trash-outline",
+    color: "dangerText",
+    testID: "bulk-delete",
+  },
+] as const;
+
+export function BulkBar(): ReactNode {
+  const ids = useNotebook(selectSelected);
+  const [prompt, setPrompt] = useState<(typeof ACTIONS)[number]["prompt"]>();
+  const closePrompt = (): void => setPrompt(undefined);
+  const isEmpty = ids.length === 0;
+
+  return (
+    <BottomBar>
+      <View style={[styles.actions, isEmpty && styles.disabled]}>
+        {ACTIONS.map(({ prompt: own, title, icon, color, testID }) => (
+          <Touchable
+            key={own}
+            label={title}
+            disabled={isEmpty}
+            onPress={() => setPrompt(own)}
+            testID={testID}
+            style={styles.action}
+          >
+            <Icon name={icon} color={color} size="large" />
+            <Text variant="label" color={color}>
+              {title}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {prompt === "delete" ? (
+        <DeleteQuestion ids={ids} onDeleted={endSelection} onDismiss={closePrompt} />
+      ) : (
+        prompt && (
+          <Sheet title={`Change ${counted(ids.length, "release")}`} onClose={closePrompt}>
+            <ChoicePicker
+              field={prompt}
+              onPick={(value) => {
+                setChoice(ids, prompt, value);
+                endSelection();
+              }}
+            />
+          </Sheet>
+        )
+      )}
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap" },
+  disabled: { opacity: 0.4 },
+  action: { flexGrow: 1, alignItems: "center", minWidth: "30%", minHeight: THUMB },
+});

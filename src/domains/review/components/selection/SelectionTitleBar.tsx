@@ -1,0 +1,44 @@
+import { useNavigation } from "expo-router";
+import { useEffect, type ReactNode } from "react";
+import { BackHandler, Platform } from "react-native";
+
+import { TitleBar } from "@/components/layout/TitleBar";
+import { Button } from "@/components/ui/Button";
+import { endSelection, selectAllListed, selectNone } from "@/store/selectionActions";
+import { selectListedRows, selectSelected, selectTally } from "@/store/selectors";
+import { useNotebook } from "@/store/state";
+import { withCommas } from "@/utils/text";
+
+export function SelectionTitleBar(): ReactNode {
+  const count = useNotebook((state) => selectSelected(state).length);
+  const listed = useNotebook((state) => selectListedRows(state).length);
+  const tally = useNotebook(selectTally);
+  const hasAll = count > 0 && count === listed;
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const hardwareBack = BackHandler.addEventListener("hardwareBackPress", () => {
+      if (!navigation.isFocused()) return false;
+      endSelection();
+      return true;
+    });
+    return () => hardwareBack.remove();
+  }, [navigation]);
+
+  return (
+    <TitleBar
+      title={`${withCommas(count)} selected`}
+      subtitle={tally}
+      leading={
+        <Button
+          kind="plain"
+          title={hasAll ? "Select none" : "Select all"}
+          onPress={hasAll ? selectNone : selectAllListed}
+          testID="select-all"
+        />
+      }
+      trailing={<Button kind="plain" title="Done" onPress={endSelection} testID="select-done" />}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useState, type RefObject } from "react";
+
+import type { Status } from "@/domains/releases/types/fields";
+import { toggleFold } from "@/store/reviewActions";
+import { useNotebook } from "@/store/state";
+
+import type { Entry, Section } from "../types/review";
+import { isSection } from "../utils/sections";
+
+interface ListPosition {
+  /** The section that is being scrolled through, once its own header has left the top. */
+  pinned: Section | undefined;
+  onScroll: () => void;
+  foldPinned: (status: Status) => void;
+  /** The entry at a distance from the top of the list's frame. */
+  entryAt: (y: number) => Entry | undefined;
+}
+
+/** Everything that depends on how far the list has scrolled. */
+export function useListPosition(
+  listRef: RefObject<FlashListRef<Entry> | null>,
+  entries: readonly Entry[]
+): ListPosition {
+  const isGrouped = useNotebook((state) => state.settings.isGrouped);
+  const [pinnedStatus, setPinnedStatus] = useState<Status>();
+  const sections = isGrouped ? entries.filter(isSection) : [];
+  const pinned = sections.find(({ status }) => status === pinnedStatus);
+
+  // A new filter, search, sort or grouping shows the top of its result.
+  useEffect(
+    () =>
+      useNotebook.subscribe((now, before) => {
+        const isNewView =
+          now.filter !== before.filter ||
+          now.settings.sortMode !== before.settings.sortMode ||
+          now.settings.isGrouped !== before.settings.isGrouped;
+        const list = listRef.current;
+        if (!isNewView || !list?.getAbsoluteLastScrollOffset()) return;
+        list.scrollToTop({ animated: false });
+        setPinnedStatus(undefined);
+      }),
+    [listRef]
+  );
+
+  const topOf = (entry: Entry): number =>
+    listRef.current?.getLayout(entries.indexOf(entry))?.y ?? 0;
+
+  return {
+    pinned,
+    onScroll: () => {
+      const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+      setPinnedStatus(sections.findLast((section) => topOf(section) < offset)?.status);
+    },
+    foldPinned: (status) => {
+      if (pinned) listRef.current?.scrollToOffset({ offset: topOf(pinned), animated: false });
+      toggleFold(status);
+    },
+    entryAt: (y) => {
+      const list = listRef.current;
+      if (!list || entries.length === 0) return undefined;
+      const offset = list.getAbsoluteLastScrollOffset() + y;
+      const { startIndex, endIndex } = list.computeVisibleIndices();
+      for (let index = startIndex; index <= endIndex; index++) {
+        const layout = list.getLayout(index);
+        if (layout && offset < layout.y + layout.height) return entries[index];
+      }
+      return undefined;
+    },
+  };
+}

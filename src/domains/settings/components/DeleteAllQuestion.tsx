@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from "react";
+
+import { Question } from "@/components/feedback/Question";
+import { Field } from "@/components/ui/Field";
+import { deleteEverything } from "@/store/releaseActions";
+import { useNotebook } from "@/store/state";
+import { counted } from "@/utils/text";
+
+export function DeleteAllQuestion({ onClose }: { onClose: () => void }): ReactNode {
+  const count = useNotebook((state) => state.releases.length);
+  const [typed, setTyped] = useState("");
+  // An East Asian keyboard may type the word in full-width letters.
+  const word = typed.normalize("NFKC").trim();
+  return (
+    <Question
+      title="Delete all releases?"
+      detail={
+        `This removes ${counted(count, "release")}, any unsaved draft, any copies of corrupt data ` +
+        "and the shared CSV files that the app still holds. It cannot be undone."
+      }
+      acceptTitle="Delete all"
+      canAccept={word === "DELETE"}
+      onAccept={() => {
+        deleteEverything();
+        onClose();
+      }}
+      onDismiss={onClose}
+    >
+      <Field
+        autoFocus
+        label="Type DELETE to confirm"
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        remark={
+          word !== "DELETE" && word.toUpperCase() === "DELETE" ? "Use capital letters." : undefined
+        }
+        testID="delete-all-input"
+      />
+    </Question>
+  );
+}

@@ -1,0 +1,46 @@
+import { SplashScreen, type ErrorBoundaryProps } from "expo-router";
+import { useEffect, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { Placard } from "@/components/feedback/Placard";
+import { Button } from "@/components/ui/Button";
+import { resetView } from "@/store/reviewActions";
+import { PaletteProvider, themed } from "@/theme/themed";
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => {
+    void SplashScreen.hideAsync();
+  }, []);
+
+  const restart = (): void => {
+    resetView();
+    void retry();
+  };
+  return (
+    <PaletteProvider>
+      <Apology onRestart={restart} />
+    </PaletteProvider>
+  );
+}
+
+function Apology({ onRestart }: { onRestart: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.page} contentContainerStyle={styles.content}>
+      <Placard
+        icon="alert-circle-outline"
+        title="Something went wrong"
+        detail="Your releases have not been touched."
+      >
+        <Button kind="solid" title="Restart" onPress={onRestart} />
+      </Placard>
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    page: { backgroundColor: palette.page },
+    content: { flexGrow: 1, justifyContent: "center" },
+  })
+);

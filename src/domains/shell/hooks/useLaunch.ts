@@ -1,0 +1,45 @@
+import { useFonts } from "expo-font";
+import { SplashScreen } from "expo-router";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { ICON_FONT } from "@/components/ui/Icon";
+import { followMotionSetting } from "@/components/ui/motion";
+import { removeSharedFiles } from "@/services/sharing";
+import { onOtherTabWrite } from "@/services/storage/otherTabs";
+import { openNotebook, saveBeforeLeaving, saveNow } from "@/store/persistence";
+import { getState, useNotebook } from "@/store/state";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Opens the notebook and keeps it saved. Returns whether the screens can be shown. */
+export function useLaunch(): boolean {
+  const [hasFont, fontError] = useFonts(ICON_FONT);
+  const isOpen = useNotebook((state) => state.isOpen);
+  const isReady = isOpen && (hasFont || fontError !== null);
+
+  useEffect(() => {
+    // After a crash the notebook is still open, and may hold changes that are not stored yet.
+    if (!getState().isOpen) void openNotebook();
+    removeSharedFiles();
+    return followMotionSetting();
+  }, []);
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const stopFollowingTabs = onOtherTabWrite(saveNow);
+    const appState = AppState.addEventListener("change", (status) => {
+      if (status !== "active") saveBeforeLeaving();
+    });
+    return () => {
+      stopFollowingTabs();
+      appState.remove();
+    };
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  return isReady;
+}

@@ -1,0 +1,31 @@
+import { clip } from "@/utils/text";
+
+import type { StorageBackend } from "./backend";
+import { CORRUPT_PREFIX, partKey } from "./keys";
+
+async function copyKeys({ values }: StorageBackend): Promise<string[]> {
+  return (await values.getAllKeys()).filter((key) => key.startsWith(CORRUPT_PREFIX));
+}
+
+/** Keeps `rawText` under a key of its own, unless an earlier launch already did. */
+export async function keepCorruptCopy(backend: StorageBackend, rawText: string): Promise<void> {
+  const parts: string[] = [];
+  let rest = rawText;
+  do {
+    const part = clip(rest, backend.valueLimit);
+    parts.push(part);
+    rest = rest.slice(part.length);
+  } while (rest);
+
+  for (const key of await copyKeys(backend)) {
+    const kept = await Promise.all(parts.map((_, at) => backend.values.getItem(partKey(key, at))));
+    if (kept.every((part, at) => part === parts[at])) return;
+  }
+  const key = CORRUPT_PREFIX + Date.now();
+  await backend.values.multiSet(parts.map((part, at) => [partKey(key, at), part]));
+}
+
+export async function removeCorruptCopies(backend: StorageBackend): Promise<void> {
+  const keys = await copyKeys(backend);
+  if (keys.length > 0) await backend.values.multiRemove(keys);
+}

@@ -1,0 +1,60 @@
+import { readDrafts } from "@/domains/editing/types/draft";
+import type { Damage, Notebook } from "@/domains/notebook/types/notebook";
+import type { Release } from "@/domains/releases/types/release";
+import { readRows } from "@/domains/releases/utils/readRows";
+import { readSettings } from "@/domains/settings/types/settings";
+import { readJson } from "@/utils/json";
+
+import {
+  DRAFTS_KEY,
+  PAGE_COUNT_KEY,
+  pageIndexOf,
+  partKey,
+  RELEASES_KEY,
+  SETTINGS_KEY,
+} from "./keys";
+import type { Page } from "./pages";
+
+export interface Decoded {
+  notebook: Notebook;
+  /** Null when the stored pages must be replaced. */
+  pages: Page[] | null;
+  /** How many pages there should be, readable or not. */
+  pageCount: number;
+  damage: Damage | null;
+}
+
+/** Far more than the largest notebook needs. It bounds the work that a damaged count can cause. */
+const MAX_PAGES = 10_000;
+
+/** Reads a notebook from stored texts, by key, keeping all that can be kept. */
+export function decodeNotebook(texts: ReadonlyMap<string, string>, newId: () => string): Decoded {
+  const stated = Math.min(Number(texts.get(PAGE_COUNT_KEY)) || 0, MAX_PAGES);
+  const pageCount = Math.max(0, stated, ...[...texts.keys()].map((key) => pageIndexOf(key) + 1));
+  const pageTexts = Array.from({ length: pageCount }, (_, at) =>
+    texts.get(partKey(RELEASES_KEY, at))
+  );
+  const arrays = pageTexts.map(readJson).filter((value) => Array.isArray(value));
+  const { rows, rejected, hasNewIds } = readRows(([] as unknown[]).concat(...arrays), newId);
+
+  const isDamaged = rejected > 0 || arrays.length < pageCount;
+  const rawText = (): string => pageTexts.filter((text) => text !== undefined).join("\n");
+
+  return {
+    notebook: {
+      releases: rows,
+      settings: readSettings(readJson(texts.get(SETTINGS_KEY))),
+      drafts: readDrafts(readJson(texts.get(DRAFTS_KEY))),
+    },
+    // A row that was repaired is a new object, so its page counts as changed at the next write.
+    pages:
+      isDamaged || hasNewIds
+        ? null
+        : arrays.map((array, at) => ({
+            rows: array as Release[],
+            length: pageTexts[at]?.length ?? 0,
+          })),
+    pageCount,
+    damage: isDamaged ? { rawText: rawText(), keptRows: rows.length } : null,
+  };
+}

@@ -1,0 +1,72 @@
+import type { Draft } from "@/domains/editing/types/draft";
+import { mergeFields } from "@/domains/notebook/utils/merge";
+import { MAX_RELEASES } from "@/domains/releases/types/fields";
+import type { ReleaseFields } from "@/domains/releases/types/release";
+import { newRelease, revised, sameFields } from "@/domains/releases/utils/rules";
+import { newId } from "@/services/ids";
+import { counted } from "@/utils/text";
+
+import { commit } from "./commit";
+import { save } from "./persistence";
+import { clearFilters } from "./reviewActions";
+import { selectNarrowed } from "./selectors";
+import { findRelease, getState, setState } from "./state";
+import { raiseToast } from "./toasts";
+
+/** Says why not, if there is no room for another release. */
+export function ensureRoom(): boolean {
+  if (getState().releases.length < MAX_RELEASES) return true;
+  raiseToast({
+    tone: "danger",
+    title: "The notebook is full",
+    detail: `It holds ${counted(MAX_RELEASES, "release")}. Export and delete some to add more.`,
+  });
+  return false;
+}
+
+/** A draft is stored only while it differs from what the editor opened with. */
+export function keepDraft(draft: Draft): void {
+  if (sameFields(draft.values, draft.initial)) return discardDraft(draft.id);
+  setState({ drafts: [...otherDrafts(draft.id), draft] });
+  void save();
+}
+
+export function discardDraft(id: string): void {
+  const drafts = otherDrafts(id);
+  if (drafts.length === getState().drafts.length) return;
+  setState({ drafts });
+  void save();
+}
+
+/**
+ * Applies what the editor changed to the release as it stands now, or adds a release if there is
+ * none. Returns false if there was no room.
+ */
+export function saveDraft(draft: Draft, fields: ReleaseFields): boolean {
+  const state = getState();
+  const existing = findRelease(state, draft.releaseId);
+  if (!existing && !ensureRoom()) return false;
+
+  const now = Date.now();
+  const saved = existing
+    ? revised(existing, mergeFields(draft.initial, fields, existing), now)
+    : newRelease(findRelease(state, draft.id) ? newId() : draft.id, fields, now);
+  const releases = existing
+    ? state.releases.map((row) => (row === existing ? saved : row))
+    : [...state.releases, saved];
+
+  void commit({ releases, drafts: otherDrafts(draft.id), heldEntries: null }, () =>
+    selectNarrowed(getState()).some((row) => row.id === saved.id)
+      ? { title: "Release saved" }
+      : {
+          title: "Release saved",
+          detail: "The current filter hides it.",
+          action: { label: "Show", run: clearFilters },
+        }
+  );
+  return true;
+}
+
+function otherDrafts(id: string): Draft[] {
+  return getState().drafts.filter((draft) => draft.id !== id);
+}

@@ -1,0 +1,39 @@
+import { csvFile, toCsv } from "@/domains/export/utils/csv";
+import type { Release } from "@/domains/releases/types/release";
+import { copyText } from "@/services/clipboard";
+import { shareCsvFile } from "@/services/sharing";
+import { counted } from "@/utils/text";
+
+import { getState } from "./state";
+import { raiseToast } from "./toasts";
+
+const DOUBLE_TAP_MS = 300;
+let isSharing = false;
+
+export async function copyCsv(rows: readonly Release[]): Promise<void> {
+  const isCopied = await copyText(toCsv(rows, getState().settings.csvDelimiter));
+  raiseToast(
+    isCopied
+      ? { tone: "success", title: `Copied ${counted(rows.length, "row")}` }
+      : { tone: "danger", title: "Copy failed", detail: "Try Share CSV instead." }
+  );
+}
+
+export async function shareCsv(rows: readonly Release[]): Promise<void> {
+  if (isSharing) return;
+  isSharing = true;
+  const { name, text } = csvFile(toCsv(rows, getState().settings.csvDelimiter), Date.now());
+  const isShared = await shareCsvFile(name, text);
+  if (!isShared) raiseToast({ tone: "danger", title: "Could not share" });
+  // A download finishes at once, sooner than the second half of a double tap.
+  setTimeout(() => (isSharing = false), DOUBLE_TAP_MS);
+}
+
+export async function copyRawText(text: string): Promise<void> {
+  const isCopied = await copyText(text);
+  raiseToast(
+    isCopied
+      ? { tone: "success", title: "Copied the raw text" }
+      : { tone: "danger", title: "Copy failed" }
+  );
+}

@@ -1,0 +1,109 @@
+import memoize from "memoize-one";
+
+import type { Status } from "@/domains/releases/types/fields";
+import type { Release } from "@/domains/releases/types/release";
+import type { Entry } from "@/domains/review/types/review";
+import { inOrder } from "@/domains/review/utils/order";
+import { searched, toNeedle } from "@/domains/review/utils/search";
+import {
+  narrowed,
+  refreshed,
+  rowsOf,
+  sectioned,
+  splitByStatus,
+  type RowsByStatus,
+} from "@/domains/review/utils/sections";
+import type { Settings } from "@/domains/settings/types/settings";
+import { counted, withCommas } from "@/utils/text";
+
+import type { NotebookState } from "./state";
+
+// The list is derived in steps: order, search, chips, sections. Each runs only when its input changes.
+
+type Rows = readonly Release[];
+
+const NONE_FOLDED: readonly Status[] = [];
+const lastOrdered: Partial<Record<Settings["sortMode"], Rows>> = {};
+
+const order = memoize(
+  (rows: Rows, mode: Settings["sortMode"]) =>
+    (lastOrdered[mode] = inOrder(rows, mode, lastOrdered[mode]))
+);
+const needleOf = memoize(toNeedle);
+const search = memoize(searched);
+const split = memoize(splitByStatus);
+const narrow = memoize(narrowed);
+const group = memoize(sectioned);
+const listedRows = memoize(rowsOf);
+const refreshHeld = memoize(refreshed);
+const refreshWalk = memoize((walk: Rows, rows: Rows) => rowsOf(refreshed(walk, rows)));
+const pick = memoize((rows: Rows, ids: ReadonlySet<string> | null) =>
+  rows.filter((row) => ids?.has(row.id)).map((row) => row.id)
+);
+
+export function selectOrdered({ releases, settings }: NotebookState): Rows {
+  return order(releases, settings.sortMode);
+}
+
+export function selectNeedle({ filter }: NotebookState): string {
+  return needleOf(filter.query);
+}
+
+export function selectIsFiltered(state: NotebookState): boolean {
+  return state.filter.statuses.size > 0 || selectNeedle(state) !== "";
+}
+
+function selectSearched(state: NotebookState): Rows {
+  return search(selectOrdered(state), selectNeedle(state), state.filter.includesNotes);
+}
+
+/** What the chips count: it follows the search, and never the chips. */
+export function selectByStatus(state: NotebookState): RowsByStatus {
+  return split(selectSearched(state));
+}
+
+/** The rows that pass the search and the chips, folded or not. */
+export function selectNarrowed(state: NotebookState): Rows {
+  return narrow(selectSearched(state), state.filter.statuses);
+}
+
+/** How many more rows the list would have if the search took in the long notes. */
+export function selectNoteOnlyCount(state: NotebookState): number {
+  const withNotes = searched(
+    narrowed(state.releases, state.filter.statuses),
+    selectNeedle(state),
+    true
+  );
+  return withNotes.length - selectNarrowed(state).length;
+}
+
+/** "40 releases" or "7 of 40 releases". */
+export function selectTally(state: NotebookState): string {
+  const total = counted(state.releases.length, "release");
+  return selectIsFiltered(state)
+    ? `${withCommas(selectNarrowed(state).length)} of ${total}`
+    : total;
+}
+
+export function selectEntries(state: NotebookState): readonly Entry[] {
+  if (state.heldEntries) return refreshHeld(state.heldEntries, state.releases);
+  if (!state.settings.isGrouped) return selectNarrowed(state);
+  // Folding never hides a search match.
+  const folded = selectNeedle(state) ? NONE_FOLDED : state.settings.foldedStatuses;
+  return group(selectNarrowed(state), folded);
+}
+
+/** The rows that scrolling would show. */
+export function selectListedRows(state: NotebookState): Rows {
+  return listedRows(selectEntries(state));
+}
+
+/** The ids that a bulk change applies to: never a row that is out of view. */
+export function selectSelected(state: NotebookState): readonly string[] {
+  return pick(selectListedRows(state), state.selectedIds);
+}
+
+/** The walk, without any row that has been deleted since it began. */
+export function selectWalk({ walk, releases }: NotebookState): Rows {
+  return walk.releases === releases ? walk.rows : refreshWalk(walk.rows, releases);
+}

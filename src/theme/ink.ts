@@ -1,0 +1,11 @@
+import { StyleSheet } from "react-native";
+
+import type { ColorRole } from "./palette";
+import { stylesFor, themed } from "./themed";
+
+/** A text style for each colour role. */
+export const useInk = themed((palette) =>
+  StyleSheet.create(
+    stylesFor(Object.keys(palette) as ColorRole[], (role) => ({ color: palette[role] }))
+  )
+);
