@@ -41,6 +41,13 @@ const pick = memoize((rows: Rows, ids: ReadonlySet<string> | null) =>
   rows.filter((row) => ids?.has(row.id)).map((row) => row.id)
 );
 
+const viewKey = memoize((...choices: unknown[]) => choices);
+
+/** Changes when the filter, search, sort or grouping does. */
+export function selectViewKey({ filter, settings }: NotebookState): object {
+  return viewKey(filter, settings.sortMode, settings.isGrouped);
+}
+
 export function selectOrdered({ releases, settings }: NotebookState): Rows {
   return order(releases, settings.sortMode);
 }

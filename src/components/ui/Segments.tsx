@@ -49,7 +49,7 @@ export function Segments<Value extends string>({
             aria-checked={isPicked}
             onPress={() => onPick(own)}
             testID={`${testIDPrefix}-${own}`}
-            style={[styles.segment, isPicked && { backgroundColor, borderColor: palette[color] }]}
+            style={[styles.segment, segments.length > 4 && styles.third, isPicked && { backgroundColor, borderColor: palette[color] }]}
           >
             {icon && <Icon name={icon} color={color} size="small" />}
             <Text variant="small" color={color} style={styles.name}>
@@ -83,6 +83,8 @@ const useStyles = themed((palette) =>
       borderRadius: corner.control,
       borderWidth: 1.5,
     },
+    // Five segments break as three and two, never four and one.
+    third: { minWidth: "26%" },
     // One weight for both states, so that a pick moves nothing.
     name: { flexShrink: 1, fontWeight: "500" },
   })

@@ -44,7 +44,8 @@ export function decodeNotebook(texts: ReadonlyMap<string, string>, newId: () => 
     notebook: {
       releases: rows,
       settings: readSettings(readJson(texts.get(SETTINGS_KEY))),
-      drafts: readDrafts(readJson(texts.get(DRAFTS_KEY))),
+      // Most launches have no draft, and then never load its schema.
+      drafts: texts.has(DRAFTS_KEY) ? readDrafts(readJson(texts.get(DRAFTS_KEY))) : [],
     },
     // A row that was repaired is a new object, so its page counts as changed at the next write.
     pages:

@@ -1,8 +1,9 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useState, type RefObject } from "react";
+import { useLayoutEffect, useState, type RefObject } from "react";
 
 import type { Status } from "@/domains/releases/types/fields";
 import { toggleFold } from "@/store/reviewActions";
+import { selectViewKey } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 
 import type { Entry, Section } from "../types/review";
@@ -28,20 +29,11 @@ export function useListPosition(
   const pinned = sections.find(({ status }) => status === pinnedStatus);
 
   // A new filter, search, sort or grouping shows the top of its result.
-  useEffect(
-    () =>
-      useNotebook.subscribe((now, before) => {
-        const isNewView =
-          now.filter !== before.filter ||
-          now.settings.sortMode !== before.settings.sortMode ||
-          now.settings.isGrouped !== before.settings.isGrouped;
-        const list = listRef.current;
-        if (!isNewView || !list?.getAbsoluteLastScrollOffset()) return;
-        list.scrollToTop({ animated: false });
-        setPinnedStatus(undefined);
-      }),
-    [listRef]
-  );
+  const viewKey = useNotebook(selectViewKey);
+  useLayoutEffect(() => {
+    const list = listRef.current;
+    if (list?.getAbsoluteLastScrollOffset()) list.scrollToTop({ animated: false });
+  }, [listRef, viewKey]);
 
   const topOf = (entry: Entry): number =>
     listRef.current?.getLayout(entries.indexOf(entry))?.y ?? 0;

@@ -11,6 +11,7 @@ const TWO_LINES = 96;
 /** More than two lines hold on any screen. Laying out the rest would be wasted. */
 const MOST_SHOWN = 240;
 const LEAD_IN = 24;
+const BULLET = /^\s*[-*•]\s/;
 
 /** The text in a row's inset strip: why a search found the row, or else its latest risk. */
 export function previewOf(release: Release, needle: string): string {
@@ -21,7 +22,7 @@ export function previewOf(release: Release, needle: string): string {
 
 /** Notes grow at the end, so the last line always shows, with as many before it as fit. */
 function latestLines(note: string): string {
-  const lines = note.split("\n").flatMap((line) => line.trim() || []);
+  const lines = note.split("\n").flatMap((line) => line.replace(BULLET, "").trim() || []);
   let text = lines.pop() ?? "";
   for (const line of lines.reverse()) {
     if (line.length + text.length > TWO_LINES) break;

@@ -1,21 +1,32 @@
-import * as z from "zod/mini";
-
-import { STATUSES } from "@/domains/releases/types/fields";
+import { STATUSES, type Status } from "@/domains/releases/types/fields";
 
 export const SCHEMA_VERSION = 1;
 
-/** A bad setting falls back to its default alone. */
-const settingsSchema = z.object({
-  defaultStatus: z.catch(z.enum(STATUSES), "draft"),
-  csvDelimiter: z.catch(z.enum(["comma", "semicolon"]), "comma"),
-  sortMode: z.catch(z.enum(["priority", "updated"]), "priority"),
-  isGrouped: z.catch(z.boolean(), false),
-  foldedStatuses: z.catch(z.array(z.enum(STATUSES)), []),
-  schemaVersion: z.catch(z.number().check(z.gte(SCHEMA_VERSION)), SCHEMA_VERSION),
-});
+/** The first choice is the default. */
+function oneOf<const T>(choices: readonly [T, ...T[]], stored: unknown): T {
+  return choices.find((choice) => choice === stored) ?? choices[0];
+}
 
-export type Settings = Readonly<z.output<typeof settingsSchema>>;
+export interface Settings {
+  readonly defaultStatus: Status;
+  readonly csvDelimiter: "comma" | "semicolon";
+  readonly sortMode: "priority" | "updated";
+  readonly isGrouped: boolean;
+  readonly foldedStatuses: readonly Status[];
+  readonly schemaVersion: number;
+}
 
+/** A bad setting falls back alone. Every launch runs this, so it does without loading zod. */
 export function readSettings(value: unknown): Settings {
-  return settingsSchema.safeParse(value).data ?? settingsSchema.parse({});
+  const stored: Partial<Record<keyof Settings, unknown>> = value ?? {};
+  const folded = Array.isArray(stored.foldedStatuses) ? stored.foldedStatuses : [];
+  const version = Number(stored.schemaVersion);
+  return {
+    defaultStatus: oneOf(STATUSES, stored.defaultStatus),
+    csvDelimiter: oneOf(["comma", "semicolon"], stored.csvDelimiter),
+    sortMode: oneOf(["priority", "updated"], stored.sortMode),
+    isGrouped: stored.isGrouped === true,
+    foldedStatuses: STATUSES.filter((status) => folded.includes(status)),
+    schemaVersion: Number.isFinite(version) && version > SCHEMA_VERSION ? version : SCHEMA_VERSION,
+  };
 }

@@ -43,7 +43,10 @@ export function useRoutes(): Routes {
     openExport: () => push("/export"),
     openSettings: () => push("/settings"),
     back: () => {
-      if (navigation.isFocused()) navigation.goBack();
+      if (!navigation.isFocused()) return;
+      // After a link or a reload there is no screen beneath.
+      if (navigation.canGoBack()) navigation.goBack();
+      else router.replace("/");
     },
   };
 }

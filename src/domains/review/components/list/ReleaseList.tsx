@@ -5,10 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRoutes } from "@/domains/shell/hooks/useRoutes";
 import { setSwipedRow, startWalk } from "@/store/reviewActions";
-import { selectEntries } from "@/store/selectors";
-import { useNotebook } from "@/store/state";
 
 import { useListPosition } from "../../hooks/useListPosition";
+import { useStagedEntries } from "../../hooks/useStagedEntries";
 import { useToday } from "../../hooks/useToday";
 import type { Entry } from "../../types/review";
 import { isSection } from "../../utils/sections";
@@ -21,6 +20,8 @@ import { GroupHeading } from "./GroupHeading";
 /** Lets the last row scroll clear of the add button. */
 const END_SPACE = 88;
 const DRAW_DISTANCE = 200;
+// Measures the first rows in one pass, not two at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 // With FlashList's default, a re-sort or a cleared search follows the old top row down the list.
 const STAY_AT_OFFSET = { disabled: true };
 
@@ -29,7 +30,7 @@ const typeOf = (entry: Entry): string => (isSection(entry) ? "section" : "row");
 
 export function ReleaseList(): ReactNode {
   const list = useRef<FlashListRef<Entry>>(null);
-  const entries = useNotebook(selectEntries);
+  const entries = useStagedEntries();
   const { pinned, onScroll, foldPinned, entryAt } = useListPosition(list, entries);
   const { openRelease } = useRoutes();
   const { bottom } = useSafeAreaInsets();
@@ -55,6 +56,7 @@ export function ReleaseList(): ReactNode {
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={typeOf}
+          overrideProps={FIRST_DRAW}
           drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={STAY_AT_OFFSET}
           ListEmptyComponent={EmptyList}
