@@ -49,7 +49,11 @@ export function Segments<Value extends string>({
             aria-checked={isPicked}
             onPress={() => onPick(own)}
             testID={`${testIDPrefix}-${own}`}
-            style={[styles.segment, segments.length > 4 && styles.third, isPicked && { backgroundColor, borderColor: palette[color] }]}
+            style={[
+              styles.segment,
+              segments.length > 4 && styles.third,
+              isPicked && { backgroundColor, borderColor: palette[color] },
+            ]}
           >
             {icon && <Icon name={icon} color={color} size="small" />}
             <Text variant="small" color={color} style={styles.name}>

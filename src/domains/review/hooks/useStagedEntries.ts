@@ -40,6 +40,8 @@ export function useStagedEntries(): readonly Entry[] {
 
   if (drawn.viewKey === viewKey || entries.length <= screenful) return entries;
   const first = entries.slice(0, screenful);
-  const below = drawn.top.slice(screenful).filter(({ id }) => !first.some((entry) => entry.id === id));
+  const below = drawn.top
+    .slice(screenful)
+    .filter(({ id }) => !first.some((entry) => entry.id === id));
   return [...first, ...below].slice(0, entries.length);
 }
