@@ -1,2 +1,4 @@
+import "@/domains/editing/hooks/useBrowserBack";
+
 export { CrashScreen as ErrorBoundary } from "@/domains/shell/components/CrashScreen";
 export { NotebookStack as default } from "@/domains/shell/components/NotebookStack";

@@ -1,9 +1,10 @@
-const { expect, test } = require("./support/app");
 const notebook = require("../testing/fixtures/notebook.json");
+
+const { expect, test } = require("./support/app");
 
 const rows = (...all) => all.map((fields, at) => ({ ...notebook[1], id: `r${at}`, ...fields }));
 
-test("1, 2, 3 and 11: a first release is added, edited and exported offline", async ({
+test("1, 2, 3 and 11: a first release is added and edited with no request", async ({
   app,
   page,
   context,

@@ -74,7 +74,10 @@ class App {
     for (let step = 1; step <= 8; step++) {
       await touch("touchMove", { x: x + (right * step) / 8, y: y + (down * step) / 8 });
     }
+    // A finger that lifts while moving starts a fling, which swallows the next tap.
+    await this.page.waitForTimeout(200);
     await touch("touchEnd");
+    await this.page.waitForTimeout(500);
     await screen.detach();
   }
 }

@@ -1,5 +1,6 @@
-import { NotebookStorage } from "./NotebookStorage";
 import notebook from "../../../testing/fixtures/notebook.json";
+
+import { NotebookStorage } from "./NotebookStorage";
 
 /** Like Android: a value over 2 MB saves, and then cannot be read. */
 function androidBackend(entries = {}) {

@@ -1,5 +1,10 @@
 import { useEffect, useEffectEvent } from "react";
 
+let guard: ((event: PopStateEvent) => void) | undefined;
+
+// Added as the root layout loads, so that it runs before the router's own listener.
+window.addEventListener("popstate", (event) => guard?.(event));
+
 /** The browser's Back bypasses the navigator's guard, so this takes the event before the router. */
 export function useBrowserBack(isBlocked: boolean, onBlocked: () => void): void {
   const report = useEffectEvent(onBlocked);
@@ -7,12 +12,13 @@ export function useBrowserBack(isBlocked: boolean, onBlocked: () => void): void 
   useEffect(() => {
     if (!isBlocked) return undefined;
     const [state, address]: [unknown, string] = [history.state, location.href];
-    const stay = (event: PopStateEvent): void => {
+    guard = (event) => {
       event.stopImmediatePropagation();
       history.pushState(state, "", address);
       report();
     };
-    window.addEventListener("popstate", stay, { capture: true });
-    return () => window.removeEventListener("popstate", stay, { capture: true });
+    return () => {
+      guard = undefined;
+    };
   }, [isBlocked]);
 }

@@ -1,8 +1,9 @@
 import { parse } from "csv-parse/sync";
-import fc from "fast-check";
+import * as fc from "fast-check";
+
+import notebook from "../../../../testing/fixtures/notebook.json";
 
 import { toCsv } from "./csv";
-import notebook from "../../../../testing/fixtures/notebook.json";
 
 const text = fc.string({ unit: fc.constantFrom(...'a é星🚀",;\t\r\n=+-@＝\0') });
 
