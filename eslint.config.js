@@ -36,7 +36,7 @@ module.exports = defineConfig([
           alphabetize: { order: "asc", caseInsensitive: true },
           groups: ["builtin", "external", "internal", "parent", "sibling"],
           "newlines-between": "always",
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          pathGroups: [{ pattern: "{@,@testing}/**", group: "internal" }],
         },
       ],
     },

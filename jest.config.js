@@ -1,8 +1,33 @@
-module.exports = {
-  projects: ["ios", "android"].map((platform) => ({
-    preset: `jest-expo/${platform}`,
-    displayName: platform,
-    testMatch: ["<rootDir>/src/**/*.test.js"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-  })),
+const SCRIPTS = "\\.[jt]sx?$";
+
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@testing/(.*)$": "<rootDir>/testing/$1" },
 };
+
+/** Screens run as they ship: through the React Compiler, once for each phone. */
+function phone(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, { caller }] = transform[SCRIPTS];
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{src,testing}/**/*.test.js"],
+    testPathIgnorePatterns: ["/(theme|types|utils)/"],
+    transform: { [SCRIPTS]: [babel, { caller: { ...caller, supportsReactCompiler: true } }] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(@shopify/flash-list|memoize-one|")
+    ),
+    setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
+  };
+}
+
+/** Pure code and the config plugins are the same on every platform, so they run once. */
+const pure = {
+  ...shared,
+  displayName: "pure",
+  testMatch: ["<rootDir>/src/**/{theme,types,utils}/*.test.js", "<rootDir>/plugins/*.test.js"],
+  setupFiles: ["<rootDir>/testing/seed.js"],
+};
+
+module.exports = { projects: [pure, phone("ios"), phone("android")], testTimeout: 120_000 };

@@ -2,7 +2,7 @@ import { isAlreadySaved } from "@/domains/editing/utils/drafts";
 import { mergeNotebooks } from "@/domains/notebook/utils/merge";
 import { afterPaint } from "@/services/afterPaint";
 import { newId } from "@/services/ids";
-import { deviceBackend, type StorageBackend } from "@/services/storage/backend";
+import { deviceBackend } from "@/services/storage/backend";
 import { NotebookStorage } from "@/services/storage/NotebookStorage";
 
 import { getState, setState, useNotebook } from "./state";
@@ -12,8 +12,8 @@ let lastSave = Promise.resolve(true);
 let waitingSaves = 0;
 
 /** Starts afresh from what is stored. */
-export async function openNotebook(backend: StorageBackend = deviceBackend): Promise<void> {
-  storage = new NotebookStorage(backend, newId);
+export async function openNotebook(): Promise<void> {
+  storage = new NotebookStorage(deviceBackend, newId);
   lastSave = Promise.resolve(true);
 
   const { notebook, lock, damage, needsWrite } = await storage.open();

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
-/** What the app needs of a key-value store. Tests supply one in memory. */
+/** What the app needs of a key-value store. */
 export interface StorageBackend {
   values: Pick<typeof AsyncStorage, "getAllKeys" | "getItem" | "multiSet" | "multiRemove">;
   /** The most UTF-16 units that one value may hold. */

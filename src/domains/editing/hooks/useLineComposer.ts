@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import type { LongNote } from "@/domains/releases/types/fields";
 import type { Release } from "@/domains/releases/types/release";
@@ -25,6 +25,8 @@ export function useLineComposer(release: Release, onClose: () => void): LineComp
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
   const [isAsking, setIsAsking] = useState(false);
+  // State arrives a render too late for a second tap.
+  const isAdded = useRef(false);
   const hasText = text.trim() !== "";
 
   useLeaveGuard(hasText, () => setIsAsking(true));
@@ -39,13 +41,14 @@ export function useLineComposer(release: Release, onClose: () => void): LineComp
       setError(undefined);
     },
     add: (field) => {
-      if (!hasText) return;
+      if (!hasText || isAdded.current) return;
       const line = addLine(release, field, text);
-      if (line.kind === "fits") onClose();
-      else
-        setError(
-          `This line does not fit. The note has room for ${counted(line.room, "more character")}.`
-        );
+      if (line.kind === "tooLong") {
+        const room = counted(line.room, "more character");
+        return setError(`This line does not fit. The note has room for ${room}.`);
+      }
+      isAdded.current = true;
+      onClose();
     },
     requestClose: () => (hasText ? setIsAsking(true) : onClose()),
     close: onClose,

@@ -1,4 +1,5 @@
-import { SplashScreen, type ErrorBoundaryProps } from "expo-router";
+import type { ErrorBoundaryProps } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 

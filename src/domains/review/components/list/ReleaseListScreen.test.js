@@ -1,0 +1,169 @@
+import {
+  find,
+  fire,
+  has,
+  launch,
+  listed,
+  relaunch,
+  rowIds,
+  screen,
+  tap,
+  tapLabel,
+  type,
+  within,
+} from "@testing/app";
+import { manyRows, notebook, rows } from "@testing/rows";
+
+const MIXED = rows(
+  { status: "ready", label: "Autumn" },
+  { status: "ship_risk", label: "Autumn" },
+  { status: "draft" },
+  { status: "needs_details" },
+  { status: "ship_risk" }
+);
+const entries = () => listed(/^(release-row|group-header)-/);
+const matches = (id) =>
+  within(find(`release-row-${id}`))
+    .getAllByTestId("match")
+    .map((match) => match.props.children);
+
+describe("chips", () => {
+  test("combine, and their counts follow the search but never the selection", async () => {
+    await launch(MIXED);
+    expect(screen.getByText("5 releases")).toBeVisible();
+
+    await tap("status-chip-ship_risk", "status-chip-needs_details");
+    expect(rowIds()).toEqual(["r1", "r3", "r4"]);
+    expect(screen.getByText("3 of 5 releases")).toBeVisible();
+    expect(find("status-chip-ship_risk")).toBeChecked();
+    expect(find("status-chip-ready")).toHaveAccessibleName("Ready 1");
+
+    await type("search-input", "autumn");
+    expect(rowIds()).toEqual(["r1"]);
+    expect(find("status-chip-ship_risk")).toHaveAccessibleName("Ship risk 1");
+    expect(find("status-chip-draft")).toHaveAccessibleName("Draft 0");
+  });
+
+  test("that match nothing offer to clear the filters", async () => {
+    await launch(MIXED);
+    await tap("status-chip-checked");
+    await type("search-input", "autumn");
+    expect(screen.getByText("No releases match")).toBeVisible();
+
+    await tap("clear-filters");
+    expect(rowIds()).toHaveLength(5);
+    expect(find("search-input")).toHaveDisplayValue("");
+  });
+
+  test("over a long list show only matching rows, down to the last that is drawn", async () => {
+    const all = manyRows(2000);
+    await launch(all);
+    await tap("status-chip-ready");
+    const statuses = rowIds().map((id) => all.find((row) => row.id === id).status);
+    expect(statuses.length).toBeGreaterThan(9);
+    expect(statuses.length).toBeLessThan(30);
+    expect(new Set(statuses)).toEqual(new Set(["ready"]));
+  });
+});
+
+describe("search", () => {
+  test("ignores case, accents and outer spaces, and highlights what it found", async () => {
+    await launch(notebook);
+    for (const [query, row, shown] of [
+      [" CAFE ", notebook[10], "Café"],
+      ["iskele", notebook[14], "İskele"],
+      ["isigi", notebook[14], "Işığı"],
+      ["grossen", notebook[16], "Größen"],
+      ["=sum(", notebook[20], "=SUM("],
+      ["watchos", notebook[22], "watchOS"],
+      ["2026.12", notebook[39], "2026.12"],
+    ]) {
+      await type("search-input", query);
+      expect(rowIds()).toEqual([row.id]);
+      expect(matches(row.id)).toEqual([shown]);
+    }
+  });
+
+  test("offers matches in the long notes, until it is cleared", async () => {
+    await launch(
+      rows({ label: "Login" }, { shipNote: "Fix login first" }, { riskNote: "LOGIN" }, {})
+    );
+    await type("search-input", "login");
+    expect(rowIds()).toEqual(["r0"]);
+    expect(find("search-notes")).toHaveTextContent(/2 more match in notes/);
+
+    await tap("search-notes");
+    expect(rowIds()).toEqual(["r0", "r1", "r2"]);
+    expect(find("release-row-r1")).toHaveTextContent(/Ship note: Fix login first/);
+    expect(matches("r2")).toEqual(["LOGIN"]);
+
+    await tapLabel("Clear search");
+    await type("search-input", "login");
+    expect(rowIds()).toEqual(["r0"]);
+  });
+});
+
+test("the sort toggles to the newest update, and is remembered", async () => {
+  await launch(rows({ priority: "low" }, { priority: "critical" }));
+  await tap("sort-toggle");
+  expect(rowIds()).toEqual(["r0", "r1"]);
+  await relaunch();
+  expect(rowIds()).toEqual(["r0", "r1"]);
+  await tap("sort-toggle");
+  expect(rowIds()).toEqual(["r1", "r0"]);
+});
+
+describe("the grouped view", () => {
+  test("runs from risk to ready, without empty sections, and chips apply within it", async () => {
+    await launch(MIXED);
+    expect(find("group-toggle")).not.toBeChecked();
+    await tap("group-toggle");
+    expect(entries().join(" ")).toBe("ship_risk r1 r4 needs_details r3 draft r2 ready r0");
+    expect(find("group-header-ship_risk")).toHaveAccessibleName("Ship risk, 2 releases");
+
+    await tap("status-chip-ready", "status-chip-draft");
+    expect(entries().join(" ")).toBe("draft r2 ready r0");
+  });
+
+  test("remembers a fold, which never hides a search match", async () => {
+    await launch(MIXED);
+    await tap("group-toggle", "group-header-ship_risk");
+    await relaunch();
+    expect(entries().join(" ")).toBe("ship_risk needs_details r3 draft r2 ready r0");
+    expect(find("group-header-ship_risk")).toBeCollapsed();
+
+    await type("search-input", "autumn");
+    expect(entries().join(" ")).toBe("ship_risk r1 ready r0");
+  });
+
+  test("keeps the current section's name in sight", async () => {
+    await launch(manyRows(400), { "settings.v1": { isGrouped: true } });
+    expect(has("group-header-needs_details")).toBe(false);
+    // Far below the second section's own header.
+    await fire(find("release-list"), "scroll", {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 10_000 },
+        contentSize: { width: 400, height: 40_500 },
+        layoutMeasurement: { width: 400, height: 900 },
+      },
+    });
+    expect(find("group-header-needs_details")).toBeVisible();
+  });
+});
+
+test("a row shows its facts, the risk where one matters, and an incomplete checklist", async () => {
+  const riskNote = "Login fails";
+  await launch(
+    rows(
+      { status: "ship_risk", priority: "critical", checklistState: "in_progress", riskNote },
+      { status: "ready", riskNote },
+      { status: "ready", checklistState: "complete" }
+    )
+  );
+  expect(find("release-row-r0")).toHaveTextContent(
+    /Release 0.*Ship risk.*2\.4 · iOS.*Login fails.*Critical.*In progress.*1[45] Sep 2026/
+  );
+  expect(find("release-row-r1")).toHaveTextContent(/checklist incomplete/);
+  expect(find("release-row-r1")).not.toHaveTextContent(/Login fails/);
+  expect(find("release-row-r2")).not.toHaveTextContent(/checklist incomplete/);
+});

@@ -1,0 +1,107 @@
+import {
+  doubleTap,
+  find,
+  fire,
+  has,
+  launch,
+  path,
+  rowIds,
+  screen,
+  stored,
+  swipe,
+  swipeAt,
+  tap,
+  toast,
+  wait,
+} from "@testing/app";
+import { rows } from "@testing/rows";
+
+const statuses = () => stored().map((row) => row.status);
+
+test("right swipes go round all five statuses", async () => {
+  await launch(rows({}));
+  for (const status of ["checked", "needs_details", "ship_risk", "ready", "draft"]) {
+    await swipe("r0", "right");
+    expect(statuses()).toEqual([status]);
+  }
+});
+
+test("under the draft chip, two swipes at one spot reach the same row", async () => {
+  await launch(rows({}, {}, {}));
+  await tap("status-chip-draft");
+  const secondRow = 150;
+  await swipeAt(secondRow, "right");
+  await wait(1500);
+  await swipeAt(secondRow, "right");
+  expect(statuses()).toEqual(["draft", "needs_details", "draft"]);
+  expect(toast()).toHaveTextContent(/Release 1: Needs details/);
+
+  await wait(1500);
+  expect(rowIds()).toEqual(["r0", "r1", "r2"]);
+  await wait(600);
+  expect(rowIds()).toEqual(["r0", "r2"]);
+});
+
+test("a swipe on a section's header, or below the last row, changes nothing", async () => {
+  await launch(rows({}), { "settings.v1": { isGrouped: true } });
+  await swipeAt(10, "right");
+  await swipeAt(600, "right");
+  expect(stored()).toEqual(rows({}));
+});
+
+test("a left swipe reveals Delete, which names the release and can be declined", async () => {
+  await launch(rows({}, {}));
+  expect(has("row-delete")).toBe(false);
+  await swipe("r1", "left");
+  await tap("row-delete");
+  expect(screen.getByText(/Release 1 · 2\.4 · iOS/)).toBeVisible();
+
+  await tap("confirm-dismiss");
+  expect(has("row-delete")).toBe(false);
+  expect(stored()).toEqual(rows({}, {}));
+});
+
+test("swiping an open row back closes it, and leaves its status alone", async () => {
+  await launch(rows({}));
+  await swipe("r0", "left");
+  await swipe("r0", "right");
+  expect(has("row-delete")).toBe(false);
+  expect(statuses()).toEqual(["draft"]);
+});
+
+test("an open swipe does not pass to the row that takes its place", async () => {
+  await launch(rows({}, { status: "ready" }));
+  await swipe("r0", "left");
+  await tap("status-chip-ready");
+  expect(has("row-delete")).toBe(false);
+});
+
+test("a double tap opens one Detail, and one Back closes it", async () => {
+  await launch(rows({}));
+  await doubleTap("release-row-r0");
+  await doubleTap("back");
+  expect(path()).toBe("/");
+  expect(find("release-row-r0")).toBeVisible();
+});
+
+test("a screen reader has both swipes, selection and the tap as actions", async () => {
+  await launch(rows({}));
+  const title = () => screen.getByLabelText(/^Release 0 · 2\.4 · iOS, /);
+  const perform = (actionName) =>
+    fire(title(), "accessibilityAction", { nativeEvent: { actionName } });
+  expect(title().props.accessibilityActions.flatMap(({ label }) => label ?? [])).toEqual([
+    "Set status to Checked",
+    "Delete",
+    "Select",
+  ]);
+
+  await perform("advance");
+  expect(title()).toHaveAccessibleName(/Checked, Medium priority, checklist not started$/);
+  await perform("remove");
+  await tap("confirm-dismiss");
+  await perform("select");
+  expect(title()).toBeChecked();
+  await tap("select-done");
+  await perform("activate");
+  expect(path()).toBe("/release");
+});

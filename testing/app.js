@@ -1,0 +1,122 @@
+import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
+import { StyleSheet } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { openNotebook, saveNow } from "@/store/persistence";
+import { setState } from "@/store/state";
+
+import { storage } from "./device/storage";
+
+export { screen, storage, within };
+
+/** Long enough for the screen to paint and a write to land. */
+const MOMENT_MS = 50;
+
+let app;
+
+export function wait(ms = MOMENT_MS) {
+  return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Stores `releases` and any other keys, and launches the real routes. Strings are stored as they are. */
+export async function launch(releases, { url, ...others } = {}) {
+  const entries = Object.entries({ ...(releases && { "releases.v1": releases }), ...others });
+  for (const [key, value] of entries) {
+    storage.values.set(key, typeof value === "string" ? value : JSON.stringify(value));
+  }
+  await start(url);
+}
+
+/** Launches on a notebook that the app itself has written, in as many pages as the phone needs. */
+export async function launchLarge(releases) {
+  await openNotebook();
+  setState({ releases });
+  await saveNow();
+  storage.writes = [];
+  await start();
+}
+
+/** Ends the app with no warning, as the system may, and launches it again. */
+export async function relaunch(url) {
+  storage.reconnect();
+  app.unmount();
+  jest.clearAllTimers();
+  await start(url);
+}
+
+async function start(initialUrl = "/") {
+  setState({ isOpen: false });
+  app = renderRouter("./app", { initialUrl });
+  await wait();
+  await wait();
+  await wait();
+}
+
+export const path = () => app.getPathname();
+export const find = (testID) => screen.getByTestId(testID);
+export const has = (testID) => screen.queryByTestId(testID) !== null;
+export const stored = () => storage.json("releases.v1");
+export const toast = () => screen.queryByTestId("toast");
+
+export async function tap(...testIDs) {
+  for (const testID of testIDs) await fire(find(testID), "press");
+}
+
+export function tapLabel(name, area = screen.root) {
+  return fire(within(area).getByLabelText(name), "press");
+}
+
+/** Both taps land before the screen can change. */
+export async function doubleTap(testID) {
+  const target = find(testID);
+  act(() => {
+    fireEvent.press(target);
+    fireEvent.press(target);
+  });
+  await wait();
+  await wait();
+}
+
+export function type(testID, text) {
+  return fire(find(testID), "changeText", text);
+}
+
+export async function fire(element, event, ...details) {
+  fireEvent(element, event, ...details);
+  // One moment for the tap's own work, and one for what its effects started.
+  await wait();
+  await wait();
+}
+
+function topOf(element) {
+  const { position, top } = StyleSheet.flatten(element.props.style) ?? {};
+  return position === "absolute" && top !== undefined ? top : topOf(element.parent);
+}
+
+/** The test IDs that match, from the top of the list. Recycled rows are out of order in the tree. */
+export function listed(pattern) {
+  return screen
+    .queryAllByTestId(pattern)
+    .sort((a, b) => topOf(a) - topOf(b))
+    .map((element) => element.props.testID.replace(pattern, ""));
+}
+
+export const rowIds = () => listed(/^release-row-/);
+
+/** Drags a finger across the row of release `id`, wherever that row is now. */
+export function swipe(id, direction) {
+  return swipeAt(topOf(find(`release-row-${id}`)) + 10, direction);
+}
+
+export async function swipeAt(y, direction) {
+  const translationX = direction === "right" ? 160 : -160;
+  fireGestureHandler(getByGestureTestId("row-swipe"), [
+    { state: State.BEGAN, y },
+    { state: State.ACTIVE, y },
+    { y, translationX },
+    { state: State.END, y, translationX },
+  ]);
+  await wait();
+  await wait();
+}

@@ -1,0 +1,57 @@
+import * as fc from "fast-check";
+
+import { draftFor } from "@/domains/editing/utils/drafts";
+import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "@/domains/releases/types/fields";
+import { keepDraft, saveDraft } from "@/store/editorActions";
+import { deleteReleases, setChoice } from "@/store/releaseActions";
+import { getState } from "@/store/state";
+import { runToastAction } from "@/store/toasts";
+
+const choice = fc.oneof(
+  ...Object.entries({
+    status: STATUSES,
+    priority: PRIORITIES,
+    checklistState: CHECKLIST_STATES,
+  }).map(([field, values]) =>
+    fc.record({ field: fc.constant(field), value: fc.constantFrom(...values) })
+  )
+);
+
+/** A run of the notebook's rows, as fractions of its length. */
+const stretch = fc.record({ from: fc.nat(99), size: fc.constantFrom(0, 0, 10, 60) });
+const riskNote = fc.string({ unit: "grapheme", maxLength: 20 });
+
+const kind = (name, fields) => fc.record({ kind: fc.constant(name), ...fields });
+
+/** Anything that a person can do to the rows. */
+export const anyChange = fc.oneof(
+  kind("add", { id: fc.uuid(), riskNote }),
+  kind("edit", { stretch, riskNote }),
+  kind("choose", { stretch, choice }),
+  kind("delete", { stretch }),
+  kind("undo")
+);
+
+export function idsIn(rows, { from, size }) {
+  const start = Math.floor((from * rows.length) / 100);
+  return rows.slice(start, start + 1 + (size * rows.length) / 100).map((row) => row.id);
+}
+
+/** Makes the change with the actions that the screens call. */
+export function perform(change) {
+  const { releases, toast } = getState();
+  const ids = change.stretch ? idsIn(releases, change.stretch) : [];
+  const write = (id, link, fields) => {
+    const draft = draftFor(id, link, getState());
+    const values = { ...draft.values, ...fields };
+    keepDraft({ ...draft, values });
+    saveDraft(draft, values);
+  };
+
+  if (change.kind === "add") write(change.id, {}, { label: "New", riskNote: change.riskNote });
+  if (change.kind === "edit" && ids[0])
+    write("d", { release: ids[0] }, { riskNote: change.riskNote });
+  if (change.kind === "choose") setChoice(ids, change.choice.field, change.choice.value);
+  if (change.kind === "delete") deleteReleases(ids);
+  if (change.kind === "undo" && toast?.action) runToastAction(toast);
+}
