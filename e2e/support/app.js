@@ -48,6 +48,15 @@ class App {
     );
   }
 
+  /** Adds a release through the editor. */
+  async add(label) {
+    await this.tap("add-release");
+    await this.id("field-label").fill(label);
+    await this.tap("save");
+    await expect(this.id("toast")).toContainText("Release saved");
+    return (await this.stored()).at(-1);
+  }
+
   stored(key = "releases.v1") {
     return this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
   }
@@ -56,8 +65,15 @@ class App {
     return this.page.evaluate(() => navigator.clipboard.readText());
   }
 
-  scrollListTo(offset) {
-    return this.id("release-list").evaluate((list, top) => (list.scrollTop = top), offset);
+  listOffset() {
+    return this.id("release-list").evaluate((list) => list.scrollTop);
+  }
+
+  async scrollListTo(offset) {
+    await this.page.waitForTimeout(300);
+    await this.id("release-list").evaluate((list, top) => (list.scrollTop = top), offset);
+    // Long enough for the rows there to be drawn and measured.
+    await this.page.waitForTimeout(700);
   }
 
   /** Drags a finger from the middle of `target`. With no distance, it is a long press. */

@@ -1,0 +1,44 @@
+const axe = require("axe-core");
+
+const { expect, test } = require("./support/app");
+const { doubleText, SCENES, stage } = require("./support/scenes");
+
+const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+async function violations(page) {
+  const results = await page.evaluate((runOnly) => window.axe.run({ runOnly }), WCAG_22_AA);
+  return results.violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`)
+  );
+}
+
+/** Text that runs out of its own box or off the side of the screen. Previews are cut on purpose. */
+function clippedText() {
+  return [...document.querySelectorAll("[dir=auto]:not(input, textarea, [aria-hidden] *)")]
+    .filter((text) => text.checkVisibility({ visibilityProperty: true }))
+    .filter((text) => getComputedStyle(text).webkitLineClamp === "none")
+    .filter((text) => {
+      const { left, right } = text.getBoundingClientRect();
+      return left < -1 || right > innerWidth + 1 || text.scrollWidth > text.clientWidth + 1;
+    })
+    .map((text) => text.textContent);
+}
+
+for (const [name, scene] of Object.entries(SCENES)) {
+  test(`${name} meets WCAG 2.2 AA in both themes, and clips no text at 200%`, async ({
+    app,
+    page,
+  }) => {
+    await stage(app, scene);
+    await page.evaluate(axe.source);
+    for (const colorScheme of ["light", "dark"]) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(200);
+      expect(await violations(page)).toEqual([]);
+    }
+
+    await page.setViewportSize({ width: 320, height: 640 });
+    await doubleText(page);
+    expect(await page.evaluate(clippedText)).toEqual([]);
+  });
+}
