@@ -79,5 +79,6 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  { files: ["{bench,e2e}/**"], languageOptions: { globals: globals.browser } },
   { files: ["**/*.test.js", "testing/**"], languageOptions: { globals: globals.jest } },
 ]);

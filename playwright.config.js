@@ -5,9 +5,16 @@ const { launchOptions } = require("./e2e/support/chromium");
 const ADDRESS = "127.0.0.1:8099";
 
 module.exports = defineConfig({
-  testDir: "e2e",
-  testMatch: "*.spec.js",
-  fullyParallel: true,
+  projects: [
+    { name: "e2e", testDir: "e2e", testMatch: "*.spec.js", fullyParallel: true },
+    { name: "bench", testDir: "bench", testMatch: "*.bench.js", timeout: 30 * 60_000, use: { actionTimeout: 30_000 } },
+    {
+      name: "screenshots",
+      testDir: "e2e",
+      testMatch: "*.shots.js",
+      use: { deviceScaleFactor: 1.5, timezoneId: "UTC" },
+    },
+  ],
   forbidOnly: !!process.env.CI,
   reporter: "list",
   timeout: 90_000,

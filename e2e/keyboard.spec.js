@@ -75,7 +75,11 @@ test("a sheet holds the focus, shows it, and gives it back on Escape", async ({ 
 test("a release can be written and saved without a pointer", async ({ app, page }) => {
   await app.launch();
   await app.id("add-release").press("Enter");
-  for (const [name, text] of Object.entries({ label: "Spring", versionNote: "2.4", platformNote: "iOS" })) {
+  for (const [name, text] of Object.entries({
+    label: "Spring",
+    versionNote: "2.4",
+    platformNote: "iOS",
+  })) {
     await expect(app.id(`field-${name}`)).toBeFocused();
     await page.keyboard.type(`${text}\n`);
   }

@@ -9,7 +9,13 @@ test("two tabs keep each other's changes, even to one release", async ({ app, co
 
   await app.tap("release-row-r0", "edit");
   await app.id("field-riskNote").fill("From the first tab");
-  await other.tap("row-status-r0", "pick-status-ready", "release-row-r1", "delete", "confirm-accept");
+  await other.tap(
+    "row-status-r0",
+    "pick-status-ready",
+    "release-row-r1",
+    "delete",
+    "confirm-accept"
+  );
   await other.add("From the second tab");
   await app.tap("save", "back");
 

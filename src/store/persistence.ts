@@ -34,7 +34,7 @@ export async function openNotebook(): Promise<void> {
 /** Saves once the screen shows the change. Resolves to whether the change is stored. */
 export async function save(): Promise<boolean> {
   waitingSaves++;
-  await afterPaint();
+  await new Promise<void>(afterPaint);
   waitingSaves--;
   return saveNow();
 }

@@ -4,7 +4,7 @@ import type { Status } from "@/domains/releases/types/fields";
 import type { Release } from "@/domains/releases/types/release";
 import type { Entry } from "@/domains/review/types/review";
 import { inOrder } from "@/domains/review/utils/order";
-import { searched, toNeedle } from "@/domains/review/utils/search";
+import { isMatch, searched, toNeedle } from "@/domains/review/utils/search";
 import {
   narrowed,
   refreshed,
@@ -54,6 +54,12 @@ export function selectOrdered({ releases, settings }: NotebookState): Rows {
 
 export function selectNeedle({ filter }: NotebookState): string {
   return needleOf(filter.query);
+}
+
+/** Empty for a row that the search is about to remove, so that the row is not drawn again first. */
+export function selectHighlight(state: NotebookState, release: Release): string {
+  const needle = selectNeedle(state);
+  return needle && isMatch(release, needle, state.filter.includesNotes) ? needle : "";
 }
 
 export function selectIsFiltered(state: NotebookState): boolean {

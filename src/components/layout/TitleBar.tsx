@@ -24,7 +24,7 @@ export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps):
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text aria-live="polite" variant="caption" color="secondary" style={styles.centred}>
+            <Text aria-live="polite" variant="caption" color="secondary" style={styles.subtitle}>
               {subtitle}
             </Text>
           )}
@@ -38,11 +38,13 @@ export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps):
 const useStyles = themed((palette) =>
   StyleSheet.create({
     bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.divider },
-    content: { ...across, ...column, minHeight: 56, paddingHorizontal: space.sm },
-    // Equal sides centre the title. A side grows past its share only when large text needs it to.
+    content: { ...across, ...column, flexWrap: "wrap", paddingHorizontal: space.sm },
+    // Equal sides centre the title. Where large text leaves no room, the last one takes a new line.
     side: { ...across, minWidth: "32%" },
-    trailing: { justifyContent: "flex-end" },
-    titles: { flex: 1, paddingVertical: space.xs },
+    trailing: { justifyContent: "flex-end", marginLeft: "auto" },
+    titles: { flexGrow: 1, justifyContent: "center", minHeight: 56, maxWidth: "100%" },
     centred: { textAlign: "center" },
+    // It may overhang the sides, so that a long count does not wrap the bar.
+    subtitle: { marginHorizontal: -space.sm, textAlign: "center" },
   })
 );

@@ -5,6 +5,8 @@ import type { Tone } from "@/theme/palette";
 import { themed, usePalette } from "@/theme/themed";
 import { across, corner, space, THUMB } from "@/theme/tokens";
 
+import { useIsNarrow } from "../layout/useIsNarrow";
+
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -35,6 +37,7 @@ export function Segments<Value extends string>({
 }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(({ value: own, name, icon, tone }) => {
@@ -55,7 +58,7 @@ export function Segments<Value extends string>({
               isPicked && { backgroundColor, borderColor: palette[color] },
             ]}
           >
-            {icon && <Icon name={icon} color={color} size="small" />}
+            {icon && !isNarrow && <Icon name={icon} color={color} size="small" />}
             <Text variant="small" color={color} style={styles.name}>
               {name}
             </Text>
@@ -82,7 +85,7 @@ const useStyles = themed((palette) =>
       gap: space.xs,
       minHeight: THUMB,
       maxWidth: "100%",
-      paddingHorizontal: space.sm,
+      paddingHorizontal: space.xs,
       borderColor: "transparent",
       borderRadius: corner.control,
       borderWidth: 1.5,

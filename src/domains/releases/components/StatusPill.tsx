@@ -33,6 +33,7 @@ const useStyles = themed((palette) => ({
     stylesFor(STATUSES, (status) => ({
       ...across,
       gap: space.xs,
+      maxWidth: "100%",
       paddingHorizontal: space.sm,
       paddingVertical: 5,
       backgroundColor: palette[`${STATUS_LOOKS[status].tone}Fill`],

@@ -1,9 +1,9 @@
 import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "../types/fields";
 import { releaseSchema, type Release } from "../types/release";
 
-// Passes only days that every year has. The schema decides about the rest.
 const WRITTEN_TIME =
-  /^\d{4}-(?!02-29|02-3|(?:0[469]|11)-31)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const DAYS_IN_EVERY_MONTH = 28;
 
 export interface ReadRows {
   rows: Release[];
@@ -54,7 +54,9 @@ function isAsWritten(value: unknown): value is Release {
 }
 
 function isWrittenTime(value: unknown): boolean {
-  return typeof value === "string" && WRITTEN_TIME.test(value);
+  if (typeof value !== "string" || !WRITTEN_TIME.test(value)) return false;
+  const day = Number(value.slice(8, 10));
+  return day <= DAYS_IN_EVERY_MONTH || new Date(value).getUTCDate() === day;
 }
 
 function repaired(value: unknown): Release | undefined {

@@ -14,11 +14,9 @@ interface ListPosition {
   pinned: Section | undefined;
   onScroll: () => void;
   foldPinned: (status: Status) => void;
-  /** The entry at a distance from the top of the list's frame. */
-  entryAt: (y: number) => Entry | undefined;
 }
 
-/** Everything that depends on how far the list has scrolled. */
+/** The pinned section header, and the return to the top for a new view. */
 export function useListPosition(
   listRef: RefObject<FlashListRef<Entry> | null>,
   entries: readonly Entry[]
@@ -47,17 +45,6 @@ export function useListPosition(
     foldPinned: (status) => {
       if (pinned) listRef.current?.scrollToOffset({ offset: topOf(pinned), animated: false });
       toggleFold(status);
-    },
-    entryAt: (y) => {
-      const list = listRef.current;
-      if (!list || entries.length === 0) return undefined;
-      const offset = list.getAbsoluteLastScrollOffset() + y;
-      const { startIndex, endIndex } = list.computeVisibleIndices();
-      for (let index = startIndex; index <= endIndex; index++) {
-        const layout = list.getLayout(index);
-        if (layout && offset < layout.y + layout.height) return entries[index];
-      }
-      return undefined;
     },
   };
 }

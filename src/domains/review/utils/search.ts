@@ -27,8 +27,8 @@ export function matchesHeading(release: Release, needle: string): boolean {
   return headingKey(release).includes(needle);
 }
 
-function matchesNotes(release: Release, needle: string): boolean {
-  return notesKey(release).includes(needle);
+export function isMatch(release: Release, needle: string, includesNotes: boolean): boolean {
+  return matchesHeading(release, needle) || (includesNotes && notesKey(release).includes(needle));
 }
 
 export function searched(
@@ -36,8 +36,5 @@ export function searched(
   needle: string,
   includesNotes: boolean
 ): readonly Release[] {
-  if (!needle) return rows;
-  return rows.filter(
-    (row) => matchesHeading(row, needle) || (includesNotes && matchesNotes(row, needle))
-  );
+  return needle ? rows.filter((row) => isMatch(row, needle, includesNotes)) : rows;
 }

@@ -1,60 +1,38 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { Emblem } from "@/components/ui/Emblem";
-import type { IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { space, THUMB } from "@/theme/tokens";
+import { themed } from "@/theme/themed";
+import { space } from "@/theme/tokens";
 
 interface PreferenceGroupProps {
   title: string;
   children: ReactNode;
 }
 
+/** A heading over a card, with a rule between its lines. */
 export function PreferenceGroup({ title, children }: PreferenceGroupProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.group}>
       <Text role="heading" aria-level={2} variant="overline" color="secondary" style={styles.title}>
         {title}
       </Text>
-      <Card style={styles.card}>{children}</Card>
+      <Card style={styles.card}>
+        {Children.map(children, (line, index) => (
+          <View style={index > 0 && styles.ruled}>{line}</View>
+        ))}
+      </Card>
     </View>
   );
 }
 
-interface PreferenceLineProps {
-  icon: IconName;
-  title: string;
-  detail: string;
-  isDestructive?: boolean;
-}
-
-export function PreferenceLine({
-  icon,
-  title,
-  detail,
-  isDestructive,
-}: PreferenceLineProps): ReactNode {
-  return (
-    <View style={styles.line}>
-      <Emblem icon={icon} tone={isDestructive ? "danger" : "info"} />
-      <View style={styles.words}>
-        <Text variant="strong" color={isDestructive ? "dangerText" : "text"}>
-          {title}
-        </Text>
-        <Text variant="small" color="secondary">
-          {detail}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  group: { gap: space.sm },
-  title: { marginLeft: space.xs },
-  card: { gap: space.md },
-  line: { flexDirection: "row", gap: space.md, minHeight: THUMB, paddingTop: space.xs },
-  words: { flex: 1, marginTop: -space.xs },
-});
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    group: { gap: space.sm },
+    title: { marginLeft: space.xs },
+    card: { gap: 0, padding: 0 },
+    ruled: { borderTopWidth: 1, borderColor: palette.divider },
+  })
+);

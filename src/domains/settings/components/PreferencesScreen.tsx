@@ -13,7 +13,8 @@ import { changeSettings } from "@/store/settingsActions";
 import { useNotebook } from "@/store/state";
 
 import { DeleteAllQuestion } from "./DeleteAllQuestion";
-import { PreferenceGroup, PreferenceLine } from "./PreferenceGroup";
+import { PreferenceGroup } from "./PreferenceGroup";
+import { PreferenceLine } from "./PreferenceLine";
 
 const DELIMITERS = [
   { value: "comma", name: "Comma" },
@@ -34,26 +35,24 @@ export function PreferencesScreen(): ReactNode {
       <ScrollingColumn>
         <SaveNotice />
         <PreferenceGroup title="Preferences">
-          <PreferenceLine icon="flag-outline" title="Default status" detail="For new releases" />
-          <Segments
-            label="Default status"
-            segments={CHOICE_SEGMENTS.status}
-            value={defaultStatus}
-            onPick={(value) => changeSettings({ defaultStatus: value })}
-            testIDPrefix="pick-defaultStatus"
-          />
-          <PreferenceLine
-            icon="grid-outline"
-            title="CSV delimiter"
-            detail="Between exported cells"
-          />
-          <Segments
-            label="CSV delimiter"
-            segments={DELIMITERS}
-            value={csvDelimiter}
-            onPick={(value) => changeSettings({ csvDelimiter: value })}
-            testIDPrefix="pick-csvDelimiter"
-          />
+          <PreferenceLine icon="flag-outline" title="Default status" detail="For new releases">
+            <Segments
+              label="Default status"
+              segments={CHOICE_SEGMENTS.status}
+              value={defaultStatus}
+              onPick={(value) => changeSettings({ defaultStatus: value })}
+              testIDPrefix="pick-defaultStatus"
+            />
+          </PreferenceLine>
+          <PreferenceLine icon="grid-outline" title="CSV delimiter" detail="Between exported cells">
+            <Segments
+              label="CSV delimiter"
+              segments={DELIMITERS}
+              value={csvDelimiter}
+              onPick={(value) => changeSettings({ csvDelimiter: value })}
+              testIDPrefix="pick-csvDelimiter"
+            />
+          </PreferenceLine>
         </PreferenceGroup>
         <PreferenceGroup title="About">
           <PreferenceLine icon="lock-closed-outline" title="Privacy" detail={PRIVACY} />
@@ -70,12 +69,7 @@ export function PreferencesScreen(): ReactNode {
               onPress={() => setIsAsking(true)}
               testID="delete-all"
             >
-              <PreferenceLine
-                isDestructive
-                icon="trash-outline"
-                title="Delete all releases"
-                detail="This cannot be undone"
-              />
+              <PreferenceLine isDestructive icon="trash-outline" title="Delete all releases" />
             </Touchable>
           </PreferenceGroup>
         )}

@@ -1,4 +1,4 @@
-import { useFonts } from "expo-font";
+import { loadAsync, useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { AppState } from "react-native";
@@ -11,6 +11,8 @@ import { openNotebook, saveBeforeLeaving, saveNow } from "@/store/persistence";
 import { getState, useNotebook } from "@/store/state";
 
 void SplashScreen.preventAutoHideAsync();
+// The font loads while the router starts. `useFonts` reports a failure.
+loadAsync(ICON_FONT).catch(() => {});
 
 /** Opens the notebook and keeps it saved. Returns whether the screens can be shown. */
 export function useLaunch(): boolean {

@@ -4,12 +4,16 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Springy } from "@/components/ui/Springy";
 import { useRoutes } from "@/domains/shell/hooks/useRoutes";
+import { useNotebook } from "@/store/state";
 import { themed } from "@/theme/themed";
 import { corner } from "@/theme/tokens";
 
 export function AddReleaseButton(): ReactNode {
   const styles = useStyles();
   const { openEditor } = useRoutes();
+  // It would cover the Delete of a row near the bottom.
+  const isRowSwiped = useNotebook((state) => state.swipedId !== null);
+  if (isRowSwiped) return null;
   return (
     <Springy label="Add release" onPress={openEditor} testID="add-release" style={styles.button}>
       <Icon name="add" color="onSolid" size="huge" />

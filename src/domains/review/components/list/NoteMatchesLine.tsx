@@ -25,15 +25,7 @@ function Offer(): ReactNode {
   const [count, setCount] = useState(0);
 
   // The notes are most of the notebook's text, so they are searched after the keystroke has shown.
-  useEffect(() => {
-    let isCurrent = true;
-    void afterPaint().then(() => {
-      if (isCurrent) setCount(selectNoteOnlyCount(getState()));
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [filter, releases]);
+  useEffect(() => afterPaint(() => setCount(selectNoteOnlyCount(getState()))), [filter, releases]);
 
   if (count === 0) return null;
   const words = `${withCommas(count)} more ${count === 1 ? "matches" : "match"} in notes`;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { useIsNarrow } from "@/components/layout/useIsNarrow";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { Icon } from "@/components/ui/Icon";
 import { setQuery } from "@/store/reviewActions";
@@ -15,11 +16,12 @@ export function QueryBox(): ReactNode {
   const palette = usePalette();
   const query = useNotebook((state) => state.filter.query);
   const [isFocused, setIsFocused] = useState(false);
+  const isNarrow = useIsNarrow();
   usePreparedSearch(isFocused);
 
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
-      <Icon name="search" color="secondary" />
+      {!isNarrow && <Icon name="search" color="secondary" />}
       <TextInput
         aria-label="Search releases"
         placeholder="Search"
@@ -53,7 +55,7 @@ const useStyles = themed((palette) =>
       ...across,
       flexGrow: 1,
       flexBasis: 112,
-      paddingLeft: space.md,
+      paddingLeft: space.sm,
       backgroundColor: palette.card,
       borderColor: palette.divider,
       borderRadius: corner.card,
@@ -64,8 +66,8 @@ const useStyles = themed((palette) =>
       flex: 1,
       minWidth: 0,
       minHeight: THUMB,
-      paddingLeft: space.sm,
-      paddingVertical: 0,
+      padding: 0,
+      paddingLeft: space.xs,
       fontSize: type.body.fontSize,
       color: palette.text,
       // The box shows the focus.

@@ -1,82 +1,49 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useRef, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { useRoutes } from "@/domains/shell/hooks/useRoutes";
-import { setSwipedRow, startWalk } from "@/store/reviewActions";
+import { getState } from "@/store/state";
+import { THUMB } from "@/theme/tokens";
 
-import { useListPosition } from "../../hooks/useListPosition";
-import { useStagedEntries } from "../../hooks/useStagedEntries";
-import { useToday } from "../../hooks/useToday";
+import { useRowOrder } from "../../hooks/useRowOrder";
 import type { Entry } from "../../types/review";
-import { isSection } from "../../utils/sections";
-import { ReleaseRow } from "../row/ReleaseRow";
 import { SwipeArea } from "../row/SwipeArea";
 
-import { EmptyList } from "./EmptyList";
-import { GroupHeading } from "./GroupHeading";
+import { RecycledEntries } from "./RecycledEntries";
 
-/** Lets the last row scroll clear of the add button. */
-const END_SPACE = 88;
-const DRAW_DISTANCE = 200;
-// Measures the first rows in one pass, not two at a time.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-// With FlashList's default, a re-sort or a cleared search follows the old top row down the list.
-const STAY_AT_OFFSET = { disabled: true };
+/** About what the title bar and the controls take, until the list has been measured. */
+const ABOVE_LIST = 170;
 
-const keyOf = (entry: Entry): string => entry.id;
-const typeOf = (entry: Entry): string => (isSection(entry) ? "section" : "row");
-
+/** The list's frame. It stays as it is while the entries change, and so does its gesture. */
 export function ReleaseList(): ReactNode {
-  const list = useRef<FlashListRef<Entry>>(null);
-  const entries = useStagedEntries();
-  const { pinned, onScroll, foldPinned, entryAt } = useListPosition(list, entries);
-  const { openRelease } = useRoutes();
-  const { bottom } = useSafeAreaInsets();
-  const today = useToday();
-
-  const open = (id: string): void => {
-    startWalk();
-    openRelease(id);
-  };
-  const renderItem: ListRenderItem<Entry> = ({ item }) =>
-    isSection(item) ? (
-      <GroupHeading section={item} />
-    ) : (
-      <ReleaseRow release={item} today={today} onOpen={open} />
-    );
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  const windowHeight = useWindowDimensions().height;
+  const [height, setHeight] = useState(windowHeight - ABOVE_LIST);
+  useRowOrder(listRef);
 
   return (
-    <View style={styles.area}>
-      <SwipeArea entryAt={entryAt}>
-        <FlashList
-          ref={list}
-          data={entries}
-          renderItem={renderItem}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          overrideProps={FIRST_DRAW}
-          drawDistance={DRAW_DISTANCE}
-          maintainVisibleContentPosition={STAY_AT_OFFSET}
-          ListEmptyComponent={EmptyList}
-          contentContainerStyle={{ paddingBottom: bottom + END_SPACE }}
-          keyboardShouldPersistTaps="handled"
-          onScroll={onScroll}
-          onScrollBeginDrag={() => setSwipedRow(null)}
-          testID="release-list"
-        />
+    <View style={styles.area} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <SwipeArea entryAt={(y) => entryAt(listRef.current, y)}>
+        <RecycledEntries listRef={listRef} height={height} />
       </SwipeArea>
-      {pinned && (
-        <View style={styles.pinned}>
-          <GroupHeading section={pinned} onFold={foldPinned} />
-        </View>
-      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  area: { flex: 1 },
-  pinned: { position: "absolute", top: 0, left: 0, right: 0 },
-});
+/** The entry at a distance from the top of the list's frame. */
+function entryAt(list: FlashListRef<Entry> | null, y: number): Entry | undefined {
+  const entries = list?.props.data;
+  if (!entries?.length || !list) return undefined;
+  const scrolled = list.getAbsoluteLastScrollOffset();
+  const isOnPinnedHeader = getState().settings.isGrouped && y < THUMB;
+  if (isOnPinnedHeader) return undefined;
+
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  for (let index = startIndex; index <= endIndex; index++) {
+    const layout = list.getLayout(index);
+    if (layout && scrolled + y < layout.y + layout.height) return entries[index];
+  }
+  return undefined;
+}
+
+const styles = StyleSheet.create({ area: { flex: 1 } });

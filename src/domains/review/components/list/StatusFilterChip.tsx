@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { useIsNarrow } from "@/components/layout/useIsNarrow";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -15,6 +16,7 @@ import { space } from "@/theme/tokens";
 export function StatusFilterChip({ status }: { status: Status }): ReactNode {
   const count = useNotebook((state) => selectByStatus(state)[status].length);
   const isOn = useNotebook((state) => state.filter.statuses.has(status));
+  const isNarrow = useIsNarrow();
   const { icon, tone } = STATUS_LOOKS[status];
   const color = isOn ? "primary" : "text";
   return (
@@ -25,7 +27,9 @@ export function StatusFilterChip({ status }: { status: Status }): ReactNode {
       testID={`status-chip-${status}`}
       style={styles.chip}
     >
-      <Icon name={isOn ? "checkmark" : icon} color={isOn ? "primary" : tone} size="small" />
+      {!isNarrow && (
+        <Icon name={isOn ? "checkmark" : icon} color={isOn ? "primary" : tone} size="small" />
+      )}
       <Text variant="small" color={color}>
         {VALUE_NAMES[status]}
       </Text>

@@ -100,7 +100,7 @@ test("a screen reader has both swipes, selection and the tap as actions", async 
   await perform("remove");
   await tap("confirm-dismiss");
   await perform("select");
-  expect(title()).toBeChecked();
+  expect(title()).toBeSelected();
   await tap("select-done");
   await perform("activate");
   expect(path()).toBe("/release");

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { notePress } from "@/components/ui/DoubleTapGuard";
 import type { Release } from "@/domains/releases/types/release";
 import { toggleSelected } from "@/store/selectionActions";
-import { selectNeedle } from "@/store/selectors";
+import { selectHighlight } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 import { column, space } from "@/theme/tokens";
 
@@ -23,7 +23,7 @@ export const ReleaseRow = memo(function ReleaseRow({
   onOpen,
 }: ReleaseRowProps): ReactNode {
   const { id } = release;
-  const needle = useNotebook(selectNeedle);
+  const needle = useNotebook((state) => selectHighlight(state, release));
   const isSelected = useNotebook((state) => state.selectedIds?.has(id));
   const isSwiped = useNotebook((state) => state.swipedId === id);
   const press = (): void => (isSelected === undefined ? onOpen(id) : toggleSelected(id));

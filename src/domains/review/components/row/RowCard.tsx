@@ -101,13 +101,21 @@ const useStyles = themed((palette) =>
     card: { ...cardSurface(palette), paddingHorizontal: space.lg, paddingVertical: space.md },
     selected: { backgroundColor: palette.focusFill, borderColor: palette.primary },
     hidden: { opacity: 0 },
-    line: { ...across, gap: space.sm },
-    label: { ...type.strong, flex: 1, paddingVertical: 2, color: palette.text, textAlign: "left" },
+    line: { ...across, flexWrap: "wrap", gap: space.sm },
+    // Under large text the badge takes a line of its own.
+    label: {
+      ...type.strong,
+      flexGrow: 1,
+      flexBasis: "36%",
+      paddingVertical: 2,
+      color: palette.text,
+      textAlign: "left",
+    },
     // A thumb's height, without making the line any taller than the pill.
     badge: {
       justifyContent: "center",
       minHeight: THUMB,
-      maxWidth: "60%",
+      maxWidth: "100%",
       marginVertical: -9,
       zIndex: 1,
     },

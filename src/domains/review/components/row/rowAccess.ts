@@ -6,7 +6,7 @@ import { fullName, VALUE_NAMES } from "@/domains/releases/utils/names";
 import { statusAfter } from "@/domains/releases/utils/rules";
 import { cycleStatus } from "@/store/releaseActions";
 import { openRowPrompt } from "@/store/reviewActions";
-import { toggleSelected } from "@/store/selectionActions";
+import { endSelection, toggleSelected } from "@/store/selectionActions";
 
 /** Gives a row's title the tap, both swipes and the long press, for screen readers and keyboards. */
 export function rowAccess(
@@ -21,6 +21,8 @@ export function rowAccess(
   const actions: Record<string, () => void> = { activate: onPress, advance, remove, select };
 
   const shared: TextProps = {
+    // One role in both modes: a browser would replace the element, and lose its focus.
+    role: "button",
     "aria-label":
       `${fullName(release)}, ${VALUE_NAMES[status]}, ${VALUE_NAMES[priority]} priority, ` +
       `checklist ${VALUE_NAMES[checklistState].toLowerCase()}`,
@@ -29,9 +31,10 @@ export function rowAccess(
   if (isSelected !== undefined) {
     return {
       ...shared,
-      ...onKeys({ " ": select, Enter: select, x: select }),
-      role: "checkbox",
-      "aria-checked": isSelected,
+      ...onKeys({ x: select, Escape: endSelection }),
+      // Phones read the first of these and browsers the second.
+      accessibilityState: { selected: isSelected },
+      "aria-pressed": isSelected,
       accessibilityActions: [{ name: "activate" }],
     };
   }
@@ -44,7 +47,6 @@ export function rowAccess(
       Backspace: remove,
       x: select,
     }),
-    role: "button",
     accessibilityActions: [
       { name: "activate" },
       { name: "advance", label: `Set status to ${VALUE_NAMES[statusAfter(status)]}` },

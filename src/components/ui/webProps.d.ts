@@ -1,0 +1,10 @@
+import type { KeyboardEvent } from "react";
+import "react-native";
+
+// What react-native-web accepts beyond React Native's own types. Phones ignore these.
+declare module "react-native" {
+  interface AccessibilityProps {
+    "aria-pressed"?: boolean;
+    onKeyDown?: (event: KeyboardEvent) => void;
+  }
+}
