@@ -7,7 +7,13 @@ const ADDRESS = "127.0.0.1:8099";
 module.exports = defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.js", fullyParallel: true },
-    { name: "bench", testDir: "bench", testMatch: "*.bench.js", timeout: 30 * 60_000, use: { actionTimeout: 30_000 } },
+    {
+      name: "bench",
+      testDir: "bench",
+      testMatch: "*.bench.js",
+      timeout: 30 * 60_000,
+      use: { actionTimeout: 30_000 },
+    },
     {
       name: "screenshots",
       testDir: "e2e",

@@ -47,7 +47,7 @@ export function saveDraft(draft: Draft, fields: ReleaseFields): boolean {
   const existing = findRelease(state, draft.releaseId);
   if (!existing && !ensureRoom()) return false;
 
-  const now = Date.now();
+  const now = new Date().toISOString();
   const saved = existing
     ? revised(existing, mergeFields(draft.initial, fields, existing), now)
     : newRelease(findRelease(state, draft.id) ? newId() : draft.id, fields, now);

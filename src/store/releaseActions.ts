@@ -20,7 +20,7 @@ export function setChoice<F extends keyof Choices>(
   value: Choices[F]
 ): void {
   const chosen = new Set(ids);
-  const now = Date.now();
+  const now = new Date().toISOString();
   const changed: Release[] = [];
   const releases = getState().releases.map((row) => {
     if (!chosen.has(row.id) || row[field] === value) return row;
@@ -43,8 +43,8 @@ export function cycleStatus(id: string): void {
 }
 
 export function addLine(release: Release, field: LongNote, text: string): DatedLine {
-  const now = Date.now();
-  const line = withDatedLine(release, field, text, now);
+  const now = new Date().toISOString();
+  const line = withDatedLine(release, field, text, Date.parse(now));
   if (line.kind === "fits") {
     void commitUndoable(
       getState().releases.map((row) =>

@@ -77,6 +77,9 @@ export function selectByStatus(state: NotebookState): RowsByStatus {
 
 /** The rows that pass the search and the chips, folded or not. */
 export function selectNarrowed(state: NotebookState): Rows {
+  const [only, ...others] = state.filter.statuses;
+  // The chips' counts have already gathered the rows of each status.
+  if (only && others.length === 0) return selectByStatus(state)[only];
   return narrow(selectSearched(state), state.filter.statuses);
 }
 
@@ -103,7 +106,7 @@ export function selectEntries(state: NotebookState): readonly Entry[] {
   if (!state.settings.isGrouped) return selectNarrowed(state);
   // Folding never hides a search match.
   const folded = selectNeedle(state) ? NONE_FOLDED : state.settings.foldedStatuses;
-  return group(selectNarrowed(state), folded);
+  return group(selectByStatus(state), state.filter.statuses, folded);
 }
 
 /** The rows that scrolling would show. */

@@ -34,7 +34,7 @@ export function useEditor(draft: Draft): Editor {
     resolver,
   });
   const { back } = useRoutes();
-  const [phase, setPhase] = useState<"editing" | "asking" | "leaving">("editing");
+  const [isAsking, setIsAsking] = useState(false);
   // State arrives a render too late for a second tap, or for a keystroke during the way out.
   const isFinished = useRef(false);
   const hasChanges = useNotebook((state) => state.drafts.some(({ id }) => id === draft.id));
@@ -50,22 +50,18 @@ export function useEditor(draft: Draft): Editor {
     [subscribe, draft]
   );
 
-  useLeaveGuard(hasChanges && phase !== "leaving", () => setPhase("asking"));
-
-  // Runs after the render that lifts the guard.
-  useEffect(() => {
-    if (phase === "leaving") back();
-  }, [phase, back]);
+  useLeaveGuard(hasChanges, isFinished, () => setIsAsking(true));
 
   const finish = (): void => {
     isFinished.current = true;
-    setPhase("leaving");
+    setIsAsking(false);
+    back();
   };
 
   return {
     control,
     focus: setFocus,
-    isAsking: phase === "asking",
+    isAsking,
     save: () =>
       void handleSubmit((fields) => {
         if (!isFinished.current && saveDraft(draft, fields)) finish();
@@ -75,6 +71,6 @@ export function useEditor(draft: Draft): Editor {
       discardDraft(draft.id);
       finish();
     },
-    keepEditing: () => setPhase("editing"),
+    keepEditing: () => setIsAsking(false),
   };
 }

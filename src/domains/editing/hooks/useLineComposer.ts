@@ -29,7 +29,7 @@ export function useLineComposer(release: Release, onClose: () => void): LineComp
   const isAdded = useRef(false);
   const hasText = text.trim() !== "";
 
-  useLeaveGuard(hasText, () => setIsAsking(true));
+  useLeaveGuard(hasText, isAdded, () => setIsAsking(true));
 
   return {
     text,

@@ -9,7 +9,7 @@ import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
 import { Labelled } from "@/components/ui/Labelled";
 import { Segments } from "@/components/ui/Segments";
-import { rowsOf, sectioned } from "@/domains/review/utils/sections";
+import { inSectionOrder } from "@/domains/review/utils/sections";
 import { Page } from "@/domains/shell/components/Page";
 import { useRoutes } from "@/domains/shell/hooks/useRoutes";
 import { copyCsv, shareCsv } from "@/store/exportActions";
@@ -30,7 +30,7 @@ export function CsvExportScreen(): ReactNode {
   );
   const inScope = useNotebook(scope === "all" ? selectOrdered : selectNarrowed);
   const isGrouped = useNotebook((state) => state.settings.isGrouped);
-  const rows = isGrouped ? rowsOf(sectioned(inScope, [])) : inScope;
+  const rows = isGrouped ? inSectionOrder(inScope) : inScope;
   const isEmpty = rows.length === 0;
 
   return (

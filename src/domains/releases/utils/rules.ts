@@ -33,15 +33,15 @@ export function sameFields(a: ReleaseFields, b: ReleaseFields): boolean {
   return (Object.keys(a) as (keyof ReleaseFields)[]).every((name) => a[name] === b[name]);
 }
 
-export function newRelease(id: string, fields: ReleaseFields, now: number): Release {
-  const time = new Date(now).toISOString();
-  return { id, ...fields, createdAt: time, updatedAt: time };
+export function newRelease(id: string, fields: ReleaseFields, now: string): Release {
+  return { id, ...fields, createdAt: now, updatedAt: now };
 }
 
 /** `updatedAt` always increases, even if the clock went back. */
-export function revised(release: Release, changes: Partial<ReleaseFields>, now: number): Release {
-  const time = Math.max(now, Date.parse(release.updatedAt) + 1);
-  return { ...release, ...changes, updatedAt: new Date(time).toISOString() };
+export function revised(release: Release, changes: Partial<ReleaseFields>, now: string): Release {
+  const last = release.updatedAt;
+  const updatedAt = now > last ? now : new Date(Date.parse(last) + 1).toISOString();
+  return { ...release, ...changes, updatedAt };
 }
 
 export function statusAfter(status: Status): Status {

@@ -32,16 +32,24 @@ export function narrowed(
   return statuses.size === 0 ? rows : rows.filter((row) => statuses.has(row.status));
 }
 
-/** Each status that has rows: its header, then its rows unless it is folded. */
-export function sectioned(rows: readonly Release[], folded: readonly Status[]): Entry[] {
-  const split = splitByStatus(rows);
+/** Each chosen status that has rows: its header, then its rows unless it is folded. */
+export function sectioned(
+  split: RowsByStatus,
+  statuses: ReadonlySet<Status>,
+  folded: readonly Status[]
+): Entry[] {
   return SECTION_ORDER.reduce<Entry[]>((entries, status) => {
     const members = split[status];
-    if (members.length === 0) return entries;
+    if (members.length === 0 || (statuses.size > 0 && !statuses.has(status))) return entries;
     const isFolded = folded.includes(status);
     const section: Section = { id: `section-${status}`, status, count: members.length, isFolded };
     return entries.concat(section, isFolded ? [] : members);
   }, []);
+}
+
+export function inSectionOrder(rows: readonly Release[]): Release[] {
+  const split = splitByStatus(rows);
+  return SECTION_ORDER.flatMap((status) => split[status]);
 }
 
 export function rowsOf(entries: readonly Entry[]): Release[] {
