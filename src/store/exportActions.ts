@@ -2,12 +2,12 @@ import { csvFile, toCsv } from "@/domains/export/utils/csv";
 import type { Release } from "@/domains/releases/types/release";
 import { copyText } from "@/services/clipboard";
 import { shareCsvFile } from "@/services/sharing";
+import { DOUBLE_TAP_MS } from "@/utils/taps";
 import { counted } from "@/utils/text";
 
 import { getState } from "./state";
 import { raiseToast } from "./toasts";
 
-const DOUBLE_TAP_MS = 300;
 let isSharing = false;
 
 export async function copyCsv(rows: readonly Release[]): Promise<void> {

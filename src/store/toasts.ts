@@ -9,7 +9,7 @@ export function raiseToast(toast: ToastMessage): void {
   }, TOAST_MS);
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   setState({ toast: null });
 }
 

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { Animated, Modal, Platform, Pressable, StyleSheet } from "react-native";
+import { Animated, Modal, Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { themed } from "@/theme/themed";
 
 import { KeyboardAvoidingView } from "../layout/keyboard";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
-import { prefersStillness } from "../ui/motion";
+import { DRIVER, prefersStillness } from "../ui/motion";
 
 const RISE = 24;
 
@@ -24,8 +24,7 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
   const [translateY] = useState(() => new Animated.Value(prefersStillness() ? 0 : RISE));
 
   useEffect(() => {
-    const useNativeDriver = Platform.OS !== "web";
-    const rise = Animated.timing(translateY, { toValue: 0, duration: 120, useNativeDriver });
+    const rise = Animated.timing(translateY, { toValue: 0, duration: 120, ...DRIVER });
     rise.start();
     return rise.stop;
   }, [translateY]);
@@ -54,6 +53,7 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
             { justifyContent: place, marginTop: top, marginLeft: left, marginRight: right },
             { transform: [{ translateY }] },
           ]}
+          // An animated view's styles are inlined, and a browser has no inline "box-none".
           pointerEvents="box-none"
         >
           {children}

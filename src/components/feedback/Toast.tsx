@@ -47,6 +47,8 @@ const useStyles = themed((palette) =>
       paddingLeft: space.md,
       paddingRight: space.sm,
       backgroundColor: palette.raised,
+      borderColor: palette.divider,
+      borderWidth: 1,
       borderLeftWidth: 4,
       borderRadius: corner.control,
       boxShadow: `0 2px 16px ${palette.deepShadow}`,

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { THUMB } from "@/theme/tokens";
+import { DOUBLE_TAP_MS } from "@/utils/taps";
 
-const DOUBLE_TAP_MS = 300;
 const RECENT_MS = 1000;
 
 let lastPress: { x: number; y: number; time: number } | undefined;

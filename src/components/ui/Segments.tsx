@@ -5,7 +5,7 @@ import type { Tone } from "@/theme/palette";
 import { themed, usePalette } from "@/theme/themed";
 import { across, corner, space, THUMB } from "@/theme/tokens";
 
-import { useIsNarrow } from "../layout/useIsNarrow";
+import { useRoom } from "../layout/useRoom";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -37,7 +37,7 @@ export function Segments<Value extends string>({
 }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const isNarrow = useIsNarrow();
+  const room = useRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(({ value: own, name, icon, tone }) => {
@@ -54,11 +54,11 @@ export function Segments<Value extends string>({
             testID={`${testIDPrefix}-${own}`}
             style={[
               styles.segment,
-              segments.length > 4 && styles.third,
+              segments.length > 4 && room !== "wide" && styles.third,
               isPicked && { backgroundColor, borderColor: palette[color] },
             ]}
           >
-            {icon && !isNarrow && <Icon name={icon} color={color} size="small" />}
+            {icon && room !== "narrow" && <Icon name={icon} color={color} size="small" />}
             <Text variant="small" color={color} style={styles.name}>
               {name}
             </Text>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
-import { Animated, Platform, type StyleProp, type ViewStyle } from "react-native";
+import { Animated, type StyleProp, type ViewStyle } from "react-native";
 
-import { prefersStillness } from "./motion";
+import { DRIVER, prefersStillness } from "./motion";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface SpringyProps extends TouchableProps {
@@ -14,7 +14,7 @@ export function Springy({ placement, ...rest }: SpringyProps): ReactNode {
   const [scale] = useState(() => new Animated.Value(1));
   const springTo = (toValue: number): void => {
     if (prefersStillness()) return;
-    Animated.spring(scale, { toValue, speed: 40, useNativeDriver: Platform.OS !== "web" }).start();
+    Animated.spring(scale, { toValue, speed: 40, ...DRIVER }).start();
   };
   return (
     <Animated.View style={[placement, { transform: [{ scale }] }]}>

@@ -1,4 +1,7 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
+
+/** Browsers have no native driver, and warn when asked for it. */
+export const DRIVER = { useNativeDriver: Platform.OS !== "web" };
 
 let isReduced = false;
 

@@ -15,7 +15,7 @@ import {
 } from "./keys";
 import { paginate, type Page } from "./pages";
 
-export interface Reading {
+interface Reading {
   notebook: Notebook;
   lock: WriteLock | null;
   damage: Damage | null;

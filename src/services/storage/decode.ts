@@ -15,7 +15,7 @@ import {
 } from "./keys";
 import type { Page } from "./pages";
 
-export interface Decoded {
+interface Decoded {
   notebook: Notebook;
   /** Null when the stored pages must be replaced. */
   pages: Page[] | null;

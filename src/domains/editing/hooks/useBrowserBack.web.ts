@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent } from "react";
 
 let guard: ((event: PopStateEvent) => void) | undefined;
 
-// Added as the root layout loads, so that it runs before the router's own listener.
 window.addEventListener("popstate", (event) => guard?.(event));
 
 /** The browser's Back bypasses the navigator's guard, so this takes the event before the router. */

@@ -5,7 +5,7 @@ const WRITTEN_TIME =
   /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 const DAYS_IN_EVERY_MONTH = 28;
 
-export interface ReadRows {
+interface ReadRows {
   rows: Release[];
   /** How many values could not be read as a release. */
   rejected: number;

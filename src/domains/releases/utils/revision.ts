@@ -3,7 +3,7 @@ import { indexById } from "@/utils/collections";
 import type { Release } from "../types/release";
 
 /** The notebook on either side of one change, which is all that Undo needs. */
-export interface Revision {
+interface Revision {
   before: readonly Release[];
   after: readonly Release[];
 }

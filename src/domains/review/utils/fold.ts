@@ -44,7 +44,7 @@ export function fold(text: string): string {
 const CLUSTER = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 const foldedClusters = new Map<string, string>();
 
-export type Span = readonly [start: number, end: number];
+type Span = readonly [start: number, end: number];
 
 /** Where the folded `needle` occurs in `text`, in the offsets of `text` itself. */
 export function findSpans(text: string, needle: string): Span[] {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { useIsNarrow } from "@/components/layout/useIsNarrow";
+import { useRoom } from "@/components/layout/useRoom";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { Icon } from "@/components/ui/Icon";
 import { setQuery } from "@/store/reviewActions";
@@ -16,7 +16,7 @@ export function QueryBox(): ReactNode {
   const palette = usePalette();
   const query = useNotebook((state) => state.filter.query);
   const [isFocused, setIsFocused] = useState(false);
-  const isNarrow = useIsNarrow();
+  const isNarrow = useRoom() === "narrow";
   usePreparedSearch(isFocused);
 
   return (

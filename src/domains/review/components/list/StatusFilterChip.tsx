@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { useIsNarrow } from "@/components/layout/useIsNarrow";
+import { useRoom } from "@/components/layout/useRoom";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -16,7 +16,7 @@ import { space } from "@/theme/tokens";
 export function StatusFilterChip({ status }: { status: Status }): ReactNode {
   const count = useNotebook((state) => selectByStatus(state)[status].length);
   const isOn = useNotebook((state) => state.filter.statuses.has(status));
-  const isNarrow = useIsNarrow();
+  const room = useRoom();
   const { icon, tone } = STATUS_LOOKS[status];
   const color = isOn ? "primary" : "text";
   return (
@@ -25,9 +25,9 @@ export function StatusFilterChip({ status }: { status: Status }): ReactNode {
       isOn={isOn}
       onPress={() => toggleStatusFilter(status)}
       testID={`status-chip-${status}`}
-      style={styles.chip}
+      style={[styles.chip, room !== "wide" && styles.third]}
     >
-      {!isNarrow && (
+      {room !== "narrow" && (
         <Icon name={isOn ? "checkmark" : icon} color={isOn ? "primary" : tone} size="small" />
       )}
       <Text variant="small" color={color}>
@@ -41,6 +41,7 @@ export function StatusFilterChip({ status }: { status: Status }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: space.sm },
   // At most three to a line, so that the chips keep their places as the counts change.
-  chip: { flexGrow: 1, minWidth: "24%", paddingHorizontal: space.sm },
+  third: { minWidth: "24.5%" },
 });

@@ -90,10 +90,13 @@ test("a screen reader has both swipes, selection and the tap as actions", async 
   const perform = (actionName) =>
     fire(title(), "accessibilityAction", { nativeEvent: { actionName } });
   expect(title().props.accessibilityActions.flatMap(({ label }) => label ?? [])).toEqual([
+    "Open",
     "Set status to Checked",
     "Delete",
     "Select",
   ]);
+
+  expect(title()).toMatchObject({ type: "View", props: { accessible: true } });
 
   await perform("advance");
   expect(title()).toHaveAccessibleName(/Checked, Medium priority, checklist not started$/);

@@ -55,12 +55,12 @@ export function RowCard({
         {isSelecting && (
           <Icon name={isSelected ? "checkbox" : "square-outline"} color="primary" size="large" />
         )}
-        <Text
+        <View
           {...(isStandIn ? null : rowAccess(release, isSelected, onPress))}
-          style={styles.label}
+          style={styles.title}
         >
-          {highlighted(label, needle, styles.match)}
-        </Text>
+          <Text style={styles.label}>{highlighted(label, needle, styles.match)}</Text>
+        </View>
         {isSelecting || isStandIn ? (
           pill
         ) : (
@@ -103,14 +103,8 @@ const useStyles = themed((palette) =>
     hidden: { opacity: 0 },
     line: { ...across, flexWrap: "wrap", gap: space.sm },
     // Under large text the badge takes a line of its own.
-    label: {
-      ...type.strong,
-      flexGrow: 1,
-      flexBasis: "36%",
-      paddingVertical: 2,
-      color: palette.text,
-      textAlign: "left",
-    },
+    title: { flexGrow: 1, flexBasis: "36%", paddingVertical: 2 },
+    label: { ...type.strong, color: palette.text, textAlign: "left" },
     // A thumb's height, without making the line any taller than the pill.
     badge: {
       justifyContent: "center",

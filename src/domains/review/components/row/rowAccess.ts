@@ -1,4 +1,4 @@
-import type { TextProps } from "react-native";
+import type { ViewProps } from "react-native";
 
 import { onKeys } from "@/components/ui/keys";
 import type { Release } from "@/domains/releases/types/release";
@@ -8,19 +8,23 @@ import { cycleStatus } from "@/store/releaseActions";
 import { openRowPrompt } from "@/store/reviewActions";
 import { endSelection, toggleSelected } from "@/store/selectionActions";
 
-/** Gives a row's title the tap, both swipes and the long press, for screen readers and keyboards. */
+/**
+ * Gives a row's title the tap, both swipes and the long press, for screen readers and keyboards.
+ * They go on a View, because iOS builds a Text's accessibility element without its actions.
+ */
 export function rowAccess(
   release: Release,
   isSelected: boolean | undefined,
   onPress: () => void
-): TextProps {
+): ViewProps {
   const { id, status, priority, checklistState } = release;
   const advance = (): void => cycleStatus(id);
   const remove = (): void => openRowPrompt("delete", id);
   const select = (): void => toggleSelected(id);
   const actions: Record<string, () => void> = { activate: onPress, advance, remove, select };
 
-  const shared: TextProps = {
+  const shared: ViewProps = {
+    accessible: true,
     // One role in both modes: a browser would replace the element, and lose its focus.
     role: "button",
     "aria-label":
@@ -35,7 +39,7 @@ export function rowAccess(
       // Phones read the first of these and browsers the second.
       accessibilityState: { selected: isSelected },
       "aria-pressed": isSelected,
-      accessibilityActions: [{ name: "activate" }],
+      accessibilityActions: [{ name: "activate", label: isSelected ? "Deselect" : "Select" }],
     };
   }
   return {
@@ -48,7 +52,7 @@ export function rowAccess(
       x: select,
     }),
     accessibilityActions: [
-      { name: "activate" },
+      { name: "activate", label: "Open" },
       { name: "advance", label: `Set status to ${VALUE_NAMES[statusAfter(status)]}` },
       { name: "remove", label: "Delete" },
       { name: "select", label: "Select" },
