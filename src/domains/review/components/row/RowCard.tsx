@@ -61,12 +61,15 @@ export function RowCard({
         >
           <Text style={styles.label}>{highlighted(label, needle, styles.match)}</Text>
         </View>
-        {isSelecting || isStandIn ? (
+        {isStandIn ? (
           pill
         ) : (
           <Touchable
             label={`${VALUE_NAMES[status]}. Quick change for ${label}`}
-            onPress={() => isHidden || openRowPrompt("quickChange", id)}
+            // While selecting it is just part of the row. Taking it out would redraw every badge.
+            aria-hidden={isSelecting}
+            tabIndex={isSelecting ? -1 : 0}
+            onPress={isSelecting ? onPress : () => isHidden || openRowPrompt("quickChange", id)}
             testID={`row-status-${id}`}
             style={styles.badge}
           >

@@ -19,7 +19,8 @@ test("five taps delete every ready release, in one write with one Undo", async (
 test("a long press starts selecting, and rows that have the value are left alone", async () => {
   await launch(ROWS);
   await fire(find("release-row-r0"), "longPress");
-  await tap("release-row-r1", "release-row-r3", "release-row-r3");
+  await tap("release-row-r1", "release-row-r3");
+  await fire(screen.getByTestId("row-status-r3", { includeHiddenElements: true }), "press");
   expect(screen.getByText("2 selected")).toBeVisible();
 
   await tap("bulk-status", "pick-status-ready");
