@@ -6,7 +6,7 @@ const PICTURES = { list: "light", grouped: "dark", detail: "light", "quick-chang
 
 for (const [name, colorScheme] of Object.entries(PICTURES)) {
   test(name, async ({ app, page }) => {
-    await page.clock.setFixedTime("2026-09-18T15:00:00Z");
+    await page.clock.setSystemTime("2026-09-18T15:00:00Z");
     await page.emulateMedia({ colorScheme });
     await stage(app, SCENES[name]);
     await page.screenshot({ path: `docs/pictures/${name}.png` });

@@ -1,4 +1,4 @@
-// Expo's CLI with no account, no calls to Expo's servers and no telemetry, on any shell.
+// Expo's CLI in its offline mode, with no account and no telemetry, on any shell.
 require("./install-if-missing");
 
 process.env.EXPO_OFFLINE = "1";
