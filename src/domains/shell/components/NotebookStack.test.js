@@ -73,3 +73,11 @@ test("a crash leaves the data alone, and Restart returns with any typed text on 
   expect(rowIds()).toEqual(["r0"]);
   expect(has("draft-resume")).toBe(true);
 });
+
+test("with no screen beneath, discarding changes leads to the list", async () => {
+  await launch(rows({}), { url: "/editor?release=r0" });
+  await type("field-label", "Unsaved");
+  await tap("cancel", "confirm-accept");
+  expect(path()).toBe("/");
+  expect(stored()).toEqual(rows({}));
+});

@@ -1,3 +1,6 @@
+import { act } from "expo-router/testing-library";
+import { BackHandler, Platform } from "react-native";
+
 import { find, fire, has, launch, rowIds, screen, storage, stored, tap, toast } from "@testing/app";
 import { rows } from "@testing/rows";
 
@@ -49,3 +52,14 @@ test("Select all passes over folded sections, and nothing acts on no rows", asyn
   await tap("select-all", "bulk-delete", "confirm-accept");
   expect(stored()).toEqual([ROWS[0], ROWS[2]]);
 });
+
+if (Platform.OS === "android") {
+  test("the Back button ends selection, not the app", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    await launch(ROWS);
+    await tap("select-start");
+    const [, onBack] = listen.mock.lastCall;
+    act(() => expect(onBack()).toBe(true));
+    expect(has("select-start")).toBe(true);
+  });
+}
