@@ -1,3 +1,5 @@
+import { versionAndPlatform } from "@/domains/releases/utils/names";
+
 import type { Entry } from "../types/review";
 
 import { previewOf } from "./preview";
@@ -15,6 +17,6 @@ export function firstScreenful(entries: readonly Entry[], height: number): reado
 
 function leastHeight(entry: Entry): number {
   if (isSection(entry)) return LEAST.section;
-  const hasVersion = entry.versionNote !== "" || entry.platformNote !== "";
+  const hasVersion = versionAndPlatform(entry) !== "";
   return LEAST.row + (hasVersion ? LEAST.version : 0) + (previewOf(entry, "") ? LEAST.preview : 0);
 }
