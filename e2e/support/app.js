@@ -39,6 +39,23 @@ class App {
     for (const testID of testIDs) await this.id(testID).tap();
   }
 
+  type(testID, text) {
+    return this.id(testID).fill(text);
+  }
+
+  swipe(id, direction) {
+    return this.drag(this.row({ id }), { right: direction === "right" ? 160 : -160 });
+  }
+
+  /** Every write fails from now until the page is loaded again. */
+  failWrites() {
+    return this.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException("The disk is full", "QuotaExceededError");
+      };
+    });
+  }
+
   /** The ids of the mounted rows, from the top. Recycled rows are out of order in the page. */
   rowIds() {
     return this.id(/^release-row-/).evaluateAll((rows) =>
