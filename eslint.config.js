@@ -3,7 +3,7 @@ const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 const SOURCE = ["app/**/*.tsx", "src/**/*.{ts,tsx}"];
-const PURE = ["src/utils/**/*.ts", "src/domains/*/{types,utils}/**/*.ts"];
+const PURE = ["src/utils/**/*.ts", "src/core/**/*.ts"];
 const SCREENS = "./src/domains/*/{components,hooks}/**";
 const DEVICE = [
   "@react-native-async-storage/async-storage",
@@ -22,7 +22,7 @@ const layers = [
   [["./src/services/**"], [SCREENS, "./src/{components,store,theme}/**"]],
   [["./src/components/**"], ["./src/{domains,services,store}/**"]],
   [["./src/{theme,utils}/**"], ["./src/{components,domains,services,store}/**"]],
-  [["./src/domains/*/{types,utils}/**"], [SCREENS, "./src/{components,services,store,theme}/**"]],
+  [["./src/core/**"], [SCREENS, "./src/{components,services,store,theme}/**"]],
 ];
 
 module.exports = defineConfig([

@@ -13,7 +13,7 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{src,testing}/**/*.test.js"],
-    testPathIgnorePatterns: ["/(theme|types|utils)/"],
+    testPathIgnorePatterns: ["/src/(core|theme|utils)/"],
     transform: { [SCRIPTS]: [babel, { caller: { ...caller, supportsReactCompiler: true } }] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", "(?!(@shopify/flash-list|memoize-one|")
@@ -26,7 +26,7 @@ function phone(platform) {
 const pure = {
   ...shared,
   displayName: "pure",
-  testMatch: ["<rootDir>/src/**/{theme,types,utils}/*.test.js", "<rootDir>/plugins/*.test.js"],
+  testMatch: ["<rootDir>/src/{core,theme,utils}/**/*.test.js", "<rootDir>/plugins/*.test.js"],
   setupFiles: ["<rootDir>/testing/seed.js"],
 };
 

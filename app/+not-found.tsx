@@ -1,1 +1,1 @@
-export { DeadEndScreen as default } from "@/domains/shell/components/DeadEndScreen";
+export { DeadEndScreen as default } from "@/navigation/DeadEndScreen";

@@ -1,1 +1,1 @@
-export { ReleaseListScreen as default } from "@/domains/review/components/list/ReleaseListScreen";
+export { ReleaseListScreen as default } from "@/domains/list/components/ReleaseListScreen";

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "@/domains/releases/types/fields";
+import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "@/core/release/fields";
 
 /** Short text from the characters that trouble CSV, search and length limits. */
 export const awkwardText = fc.string({

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
-import { draftFor } from "@/domains/editing/utils/drafts";
-import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "@/domains/releases/types/fields";
+import { draftFor } from "@/core/notebook/drafts";
+import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "@/core/release/fields";
 import { keepDraft, saveDraft } from "@/store/editorActions";
 import { deleteReleases, setChoice } from "@/store/releaseActions";
 import { getState } from "@/store/state";

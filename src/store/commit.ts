@@ -1,5 +1,5 @@
-import type { Release } from "@/domains/releases/types/release";
-import { revert } from "@/domains/releases/utils/revision";
+import { revert } from "@/core/notebook/revision";
+import type { Release } from "@/core/release/release";
 
 import { save } from "./persistence";
 import { getState, setState, type NotebookState, type ToastMessage } from "./state";

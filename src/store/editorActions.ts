@@ -1,8 +1,8 @@
-import type { Draft } from "@/domains/editing/types/draft";
-import { mergeFields } from "@/domains/notebook/utils/merge";
-import { MAX_RELEASES } from "@/domains/releases/types/fields";
-import type { ReleaseFields } from "@/domains/releases/types/release";
-import { newRelease, revised, sameFields } from "@/domains/releases/utils/rules";
+import type { Draft } from "@/core/notebook/draft";
+import { mergeFields } from "@/core/notebook/merge";
+import { MAX_RELEASES } from "@/core/release/fields";
+import type { ReleaseFields } from "@/core/release/release";
+import { newRelease, revised, sameFields } from "@/core/release/rules";
 import { newId } from "@/services/ids";
 import { counted } from "@/utils/text";
 

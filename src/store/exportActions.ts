@@ -1,5 +1,5 @@
-import { csvFile, toCsv } from "@/domains/export/utils/csv";
-import type { Release } from "@/domains/releases/types/release";
+import { csvFile, toCsv } from "@/core/csv/write";
+import type { Release } from "@/core/release/release";
 import { copyText } from "@/services/clipboard";
 import { shareCsvFile } from "@/services/sharing";
 import { DOUBLE_TAP_MS } from "@/utils/taps";

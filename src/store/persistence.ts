@@ -1,5 +1,5 @@
-import { isAlreadySaved } from "@/domains/editing/utils/drafts";
-import { mergeNotebooks } from "@/domains/notebook/utils/merge";
+import { isAlreadySaved } from "@/core/notebook/drafts";
+import { mergeNotebooks } from "@/core/notebook/merge";
 import { afterPaint } from "@/services/afterPaint";
 import { newId } from "@/services/ids";
 import { deviceBackend } from "@/services/storage/backend";

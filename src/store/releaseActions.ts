@@ -1,9 +1,9 @@
-import { withDatedLine, type DatedLine } from "@/domains/editing/utils/datedLine";
-import type { Choices, LongNote } from "@/domains/releases/types/fields";
-import type { Release } from "@/domains/releases/types/release";
-import { FIELD_NAMES, VALUE_NAMES } from "@/domains/releases/utils/names";
-import { revised, statusAfter } from "@/domains/releases/utils/rules";
-import { NO_FILTER } from "@/domains/review/types/review";
+import { withDatedLine, type DatedLine } from "@/core/notes/append";
+import type { Choices, LongNote } from "@/core/release/fields";
+import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
+import type { Release } from "@/core/release/release";
+import { revised, statusAfter } from "@/core/release/rules";
+import { NO_FILTER } from "@/core/view/filter";
 import { tick } from "@/services/haptics";
 import { removeSharedFiles } from "@/services/sharing";
 import { counted } from "@/utils/text";

@@ -1,6 +1,6 @@
-import type { Status } from "@/domains/releases/types/fields";
-import { NO_FILTER, type ListFilter } from "@/domains/review/types/review";
-import type { Settings } from "@/domains/settings/types/settings";
+import type { Settings } from "@/core/notebook/settings";
+import type { Status } from "@/core/release/fields";
+import { NO_FILTER, type ListFilter } from "@/core/view/filter";
 import { tick } from "@/services/haptics";
 import { toggled } from "@/utils/collections";
 

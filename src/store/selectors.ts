@@ -1,10 +1,11 @@
 import memoize from "memoize-one";
 
-import type { Status } from "@/domains/releases/types/fields";
-import type { Release } from "@/domains/releases/types/release";
-import type { Entry } from "@/domains/review/types/review";
-import { inOrder } from "@/domains/review/utils/order";
-import { isMatch, searched, toNeedle } from "@/domains/review/utils/search";
+import type { Settings } from "@/core/notebook/settings";
+import type { Status } from "@/core/release/fields";
+import type { Release } from "@/core/release/release";
+import type { Entry } from "@/core/view/filter";
+import { inOrder } from "@/core/view/order";
+import { isMatch, searched, toNeedle } from "@/core/view/search";
 import {
   narrowed,
   refreshed,
@@ -12,8 +13,7 @@ import {
   sectioned,
   splitByStatus,
   type RowsByStatus,
-} from "@/domains/review/utils/sections";
-import type { Settings } from "@/domains/settings/types/settings";
+} from "@/core/view/sections";
 import { counted, withCommas } from "@/utils/text";
 
 import type { NotebookState } from "./state";

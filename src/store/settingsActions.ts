@@ -1,4 +1,4 @@
-import type { Settings } from "@/domains/settings/types/settings";
+import type { Settings } from "@/core/notebook/settings";
 
 import { save } from "./persistence";
 import { setState } from "./state";

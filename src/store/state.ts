@@ -1,9 +1,9 @@
 import { create } from "zustand";
 
-import type { Damage, Notebook, WriteLock } from "@/domains/notebook/types/notebook";
-import type { Release } from "@/domains/releases/types/release";
-import { NO_FILTER, type Entry, type ListFilter } from "@/domains/review/types/review";
-import { readSettings } from "@/domains/settings/types/settings";
+import type { Damage, Notebook, WriteLock } from "@/core/notebook/notebook";
+import { readSettings } from "@/core/notebook/settings";
+import type { Release } from "@/core/release/release";
+import { NO_FILTER, type Entry, type ListFilter } from "@/core/view/filter";
 
 export interface ToastMessage {
   tone: "success" | "danger";

@@ -1,6 +1,6 @@
-import type { Damage, Notebook, WriteLock } from "@/domains/notebook/types/notebook";
-import type { Release } from "@/domains/releases/types/release";
-import { SCHEMA_VERSION } from "@/domains/settings/types/settings";
+import type { Damage, Notebook, WriteLock } from "@/core/notebook/notebook";
+import { SCHEMA_VERSION } from "@/core/notebook/settings";
+import type { Release } from "@/core/release/release";
 
 import type { StorageBackend } from "./backend";
 import { keepCorruptCopy, removeCorruptCopies } from "./corruptCopies";

@@ -1,8 +1,8 @@
-import { readDrafts } from "@/domains/editing/types/draft";
-import type { Damage, Notebook } from "@/domains/notebook/types/notebook";
-import type { Release } from "@/domains/releases/types/release";
-import { readRows } from "@/domains/releases/utils/readRows";
-import { readSettings } from "@/domains/settings/types/settings";
+import { readDrafts } from "@/core/notebook/draft";
+import type { Damage, Notebook } from "@/core/notebook/notebook";
+import { readSettings } from "@/core/notebook/settings";
+import { readRows } from "@/core/release/readRows";
+import type { Release } from "@/core/release/release";
 import { readJson } from "@/utils/json";
 
 import {

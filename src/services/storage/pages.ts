@@ -1,4 +1,4 @@
-import type { Release } from "@/domains/releases/types/release";
+import type { Release } from "@/core/release/release";
 
 /** A run of whole rows that is stored as one JSON array. */
 export interface Page {

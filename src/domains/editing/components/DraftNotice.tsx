@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Notice } from "@/components/feedback/Notice";
-import { useRoutes } from "@/domains/shell/hooks/useRoutes";
+import { useRoutes } from "@/navigation/useRoutes";
 import { discardDraft } from "@/store/editorActions";
 import { useNotebook } from "@/store/state";
 

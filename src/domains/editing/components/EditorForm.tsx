@@ -6,15 +6,15 @@ import { Notice } from "@/components/feedback/Notice";
 import { ScrollingColumn } from "@/components/layout/ScrollingColumn";
 import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
+import type { Draft } from "@/core/notebook/draft";
+import { LONG_NOTES, type Note } from "@/core/release/fields";
+import type { ReleaseFields } from "@/core/release/release";
 import { ChoicePicker } from "@/domains/releases/components/ChoicePicker";
-import { LONG_NOTES, type Note } from "@/domains/releases/types/fields";
-import type { ReleaseFields } from "@/domains/releases/types/release";
-import { Page } from "@/domains/shell/components/Page";
+import { Page } from "@/navigation/Page";
 import { findRelease, useNotebook } from "@/store/state";
 import { space } from "@/theme/tokens";
 
 import { useEditor } from "../hooks/useEditor";
-import type { Draft } from "../types/draft";
 
 import { DiscardQuestion } from "./DiscardQuestion";
 import { NoteField } from "./NoteField";

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
-import type { LongNote } from "@/domains/releases/types/fields";
-import { FIELD_NAMES } from "@/domains/releases/utils/names";
+import type { LongNote } from "@/core/release/fields";
+import { FIELD_NAMES } from "@/core/release/names";
 
 import type { LineComposer } from "../hooks/useLineComposer";
 

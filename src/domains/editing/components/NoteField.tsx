@@ -2,12 +2,11 @@ import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 
 import { Field } from "@/components/ui/Field";
-import { LONG_NOTES, NOTE_LIMITS, type Note } from "@/domains/releases/types/fields";
-import type { ReleaseFields } from "@/domains/releases/types/release";
-import { FIELD_NAMES } from "@/domains/releases/utils/names";
+import { LONG_NOTES, NOTE_LIMITS, type Note } from "@/core/release/fields";
+import { fitEdit } from "@/core/release/fitEdit";
+import { FIELD_NAMES } from "@/core/release/names";
+import type { ReleaseFields } from "@/core/release/release";
 import { counted } from "@/utils/text";
-
-import { fitEdit } from "../utils/fitEdit";
 
 interface NoteFieldProps {
   control: Control<ReleaseFields>;

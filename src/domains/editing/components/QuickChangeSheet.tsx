@@ -6,11 +6,11 @@ import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Labelled } from "@/components/ui/Labelled";
 import { Text } from "@/components/ui/Text";
+import { LONG_NOTES, type LongNote } from "@/core/release/fields";
+import { FIELD_NAMES, SHORT_NOTE_NAMES, versionAndPlatform } from "@/core/release/names";
+import type { Release } from "@/core/release/release";
 import { InstantPicker } from "@/domains/releases/components/InstantPicker";
-import { LONG_NOTES, type LongNote } from "@/domains/releases/types/fields";
-import type { Release } from "@/domains/releases/types/release";
-import { FIELD_NAMES, SHORT_NOTE_NAMES, versionAndPlatform } from "@/domains/releases/utils/names";
-import { ToastOutlet } from "@/domains/shell/components/ToastOutlet";
+import { ToastOutlet } from "@/navigation/ToastOutlet";
 import { corner, space } from "@/theme/tokens";
 
 import { useLineComposer } from "../hooks/useLineComposer";

@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { DeadEndScreen } from "@/domains/shell/components/DeadEndScreen";
+import { draftFor } from "@/core/notebook/drafts";
+import type { EditorLink } from "@/core/notebook/editorLink";
+import { DeadEndScreen } from "@/navigation/DeadEndScreen";
 import { newId } from "@/services/ids";
 import { getState } from "@/store/state";
-
-import type { EditorLink } from "../types/editorLink";
-import { draftFor } from "../utils/drafts";
 
 import { EditorForm } from "./EditorForm";
 

@@ -2,16 +2,14 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect, useRef, useState } from "react";
 import { useForm, type Control, type Resolver } from "react-hook-form";
 
-import type { Note } from "@/domains/releases/types/fields";
-import type { ReleaseFields } from "@/domains/releases/types/release";
-import { useRoutes } from "@/domains/shell/hooks/useRoutes";
+import type { Draft } from "@/core/notebook/draft";
+import type { Note } from "@/core/release/fields";
+import { editorFormSchema } from "@/core/release/form";
+import type { ReleaseFields } from "@/core/release/release";
+import { useLeaveGuard } from "@/navigation/useLeaveGuard";
+import { useRoutes } from "@/navigation/useRoutes";
 import { discardDraft, keepDraft, saveDraft } from "@/store/editorActions";
 import { useNotebook } from "@/store/state";
-
-import type { Draft } from "../types/draft";
-import { editorFormSchema } from "../types/form";
-
-import { useLeaveGuard } from "./useLeaveGuard";
 
 const resolver = standardSchemaResolver(editorFormSchema) as Resolver<ReleaseFields>;
 

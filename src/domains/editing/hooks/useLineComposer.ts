@@ -1,11 +1,10 @@
 import { useRef, useState } from "react";
 
-import type { LongNote } from "@/domains/releases/types/fields";
-import type { Release } from "@/domains/releases/types/release";
+import type { LongNote } from "@/core/release/fields";
+import type { Release } from "@/core/release/release";
+import { useLeaveGuard } from "@/navigation/useLeaveGuard";
 import { addLine } from "@/store/releaseActions";
 import { counted } from "@/utils/text";
-
-import { useLeaveGuard } from "./useLeaveGuard";
 
 export interface LineComposer {
   text: string;

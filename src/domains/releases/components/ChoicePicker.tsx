@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 
 import { Labelled } from "@/components/ui/Labelled";
 import { Segments, type Segment } from "@/components/ui/Segments";
-
-import { CHECKLIST_STATES, PRIORITIES, STATUSES, type Choices } from "../types/fields";
-import { FIELD_NAMES, VALUE_NAMES } from "../utils/names";
+import { CHECKLIST_STATES, PRIORITIES, STATUSES, type Choices } from "@/core/release/fields";
+import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
 
 import { STATUS_LOOKS } from "./looks";
 

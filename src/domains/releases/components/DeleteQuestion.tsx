@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 
 import { Question } from "@/components/feedback/Question";
+import { fullName } from "@/core/release/names";
 import { deleteReleases } from "@/store/releaseActions";
 import { findRelease, useNotebook } from "@/store/state";
 import { counted } from "@/utils/text";
-
-import { fullName } from "../utils/names";
 
 interface DeleteQuestionProps {
   ids: readonly string[];

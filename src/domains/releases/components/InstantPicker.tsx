@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
+import type { Choices } from "@/core/release/fields";
+import type { Release } from "@/core/release/release";
 import { setChoice } from "@/store/releaseActions";
-
-import type { Choices } from "../types/fields";
-import type { Release } from "../types/release";
 
 import { ChoicePicker } from "./ChoicePicker";
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 
+import { PRIORITIES, type Priority } from "@/core/release/fields";
+import { VALUE_NAMES } from "@/core/release/names";
 import { stylesFor, themed } from "@/theme/themed";
 import { corner, space, type } from "@/theme/tokens";
-
-import { PRIORITIES, type Priority } from "../types/fields";
-import { VALUE_NAMES } from "../utils/names";
 
 export function PriorityTag({ priority }: { priority: Priority }): ReactNode {
   const styles = useStyles();

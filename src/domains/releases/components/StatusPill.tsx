@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
+import { STATUSES, type Status } from "@/core/release/fields";
+import { VALUE_NAMES } from "@/core/release/names";
 import { stylesFor, themed } from "@/theme/themed";
 import { across, corner, space, type } from "@/theme/tokens";
-
-import { STATUSES, type Status } from "../types/fields";
-import { VALUE_NAMES } from "../utils/names";
 
 import { STATUS_LOOKS } from "./looks";
 

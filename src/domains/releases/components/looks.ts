@@ -1,7 +1,6 @@
 import type { IconName } from "@/components/ui/Icon";
+import type { ChecklistState, Status } from "@/core/release/fields";
 import type { Tone } from "@/theme/palette";
-
-import type { ChecklistState, Status } from "../types/fields";
 
 export const STATUS_LOOKS: Record<Status, { icon: IconName; tone: Tone }> = {
   draft: { icon: "create-outline", tone: "neutral" },

@@ -1,0 +1,21 @@
+import * as z from "zod/mini";
+
+import { releaseFieldsSchema } from "@/core/release/release";
+
+/** The unsaved text of one editor. */
+const draftSchema = z.object({
+  /** Also the id of the release, if the draft becomes a new one. */
+  id: z.string(),
+  /** The release that is being edited, or null for a new one. */
+  releaseId: z.nullable(z.string()),
+  initial: releaseFieldsSchema,
+  values: releaseFieldsSchema,
+});
+
+export type Draft = Readonly<z.output<typeof draftSchema>>;
+
+export function readDrafts(value: unknown): Draft[] {
+  return Array.isArray(value)
+    ? value.flatMap((item) => draftSchema.safeParse(item).data ?? [])
+    : [];
+}

@@ -1,0 +1,65 @@
+import type { Status } from "@/core/release/fields";
+import type { Release } from "@/core/release/release";
+import { indexById } from "@/utils/collections";
+
+import type { Entry, Section } from "./filter";
+
+const SECTION_ORDER = ["ship_risk", "needs_details", "draft", "checked", "ready"] as const;
+
+export type RowsByStatus = Record<Status, Release[]>;
+
+export function isSection(entry: Entry): entry is Section {
+  return !("label" in entry);
+}
+
+export function splitByStatus(rows: readonly Release[]): RowsByStatus {
+  const split: RowsByStatus = {
+    draft: [],
+    checked: [],
+    needs_details: [],
+    ship_risk: [],
+    ready: [],
+  };
+  for (const row of rows) split[row.status].push(row);
+  return split;
+}
+
+/** With no status chosen, every row passes. */
+export function narrowed(
+  rows: readonly Release[],
+  statuses: ReadonlySet<Status>
+): readonly Release[] {
+  return statuses.size === 0 ? rows : rows.filter((row) => statuses.has(row.status));
+}
+
+/** Each chosen status that has rows: its header, then its rows unless it is folded. */
+export function sectioned(
+  split: RowsByStatus,
+  statuses: ReadonlySet<Status>,
+  folded: readonly Status[]
+): Entry[] {
+  return SECTION_ORDER.reduce<Entry[]>((entries, status) => {
+    const members = split[status];
+    if (members.length === 0 || (statuses.size > 0 && !statuses.has(status))) return entries;
+    const isFolded = folded.includes(status);
+    const section: Section = { id: `section-${status}`, status, count: members.length, isFolded };
+    return entries.concat(section, isFolded ? [] : members);
+  }, []);
+}
+
+export function inSectionOrder(rows: readonly Release[]): Release[] {
+  const split = splitByStatus(rows);
+  return SECTION_ORDER.flatMap((status) => split[status]);
+}
+
+export function rowsOf(entries: readonly Entry[]): Release[] {
+  return entries.filter((entry): entry is Release => !isSection(entry));
+}
+
+/** `entries` in their old places, with each row as it is in `rows` now, or left out if it is gone. */
+export function refreshed(entries: readonly Entry[], rows: readonly Release[]): Entry[] {
+  const current = indexById(rows);
+  return entries
+    .map((entry) => (isSection(entry) ? entry : current.get(entry.id)))
+    .filter((entry) => entry !== undefined);
+}

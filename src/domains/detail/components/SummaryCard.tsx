@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { versionAndPlatform } from "@/core/release/names";
+import type { Release } from "@/core/release/release";
+import { isReadyButIncomplete } from "@/core/release/rules";
+import { IncompleteTag } from "@/domains/releases/components/IncompleteTag";
+import { InstantPicker } from "@/domains/releases/components/InstantPicker";
+import { PriorityTag } from "@/domains/releases/components/PriorityTag";
+import { across, space } from "@/theme/tokens";
+
+export function SummaryCard({ release }: { release: Release }): ReactNode {
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="title" selectable>
+          {release.label}
+        </Text>
+        <View style={styles.facts}>
+          <PriorityTag priority={release.priority} />
+          <Text variant="small" color="secondary" selectable style={styles.version}>
+            {versionAndPlatform(release)}
+          </Text>
+        </View>
+      </View>
+      <InstantPicker release={release} field="status" />
+      <InstantPicker release={release} field="checklistState" />
+      {isReadyButIncomplete(release) && (
+        <View style={styles.facts}>
+          <IncompleteTag />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.sm },
+  facts: { ...across, flexWrap: "wrap", gap: space.sm },
+  version: { flexShrink: 1 },
+});

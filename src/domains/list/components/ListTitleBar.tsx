@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+
+import { TitleBar } from "@/components/layout/TitleBar";
+import { Button } from "@/components/ui/Button";
+import { GlyphButton } from "@/components/ui/GlyphButton";
+import { useRoutes } from "@/navigation/useRoutes";
+import { selectNone } from "@/store/selectionActions";
+import { selectTally } from "@/store/selectors";
+import { useNotebook } from "@/store/state";
+
+export function ListTitleBar(): ReactNode {
+  const { openExport, openSettings } = useRoutes();
+  const tally = useNotebook(selectTally);
+  const hasRows = useNotebook((state) => state.releases.length > 0);
+  return (
+    <TitleBar
+      title="Releases"
+      subtitle={tally}
+      leading={
+        <GlyphButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={openSettings}
+          testID="open-settings"
+        />
+      }
+      trailing={
+        <>
+          {hasRows && (
+            <Button kind="plain" title="Select" onPress={selectNone} testID="select-start" />
+          )}
+          <GlyphButton
+            icon="share-outline"
+            label="Export"
+            onPress={openExport}
+            testID="open-export"
+          />
+        </>
+      }
+    />
+  );
+}

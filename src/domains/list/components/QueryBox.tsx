@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { useRoom } from "@/components/layout/useRoom";
+import { GlyphButton } from "@/components/ui/GlyphButton";
+import { Icon } from "@/components/ui/Icon";
+import { setQuery } from "@/store/reviewActions";
+import { useNotebook } from "@/store/state";
+import { themed, usePalette } from "@/theme/themed";
+import { across, corner, space, THUMB, type } from "@/theme/tokens";
+
+import { usePreparedSearch } from "../hooks/usePreparedSearch";
+
+export function QueryBox(): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const query = useNotebook((state) => state.filter.query);
+  const [isFocused, setIsFocused] = useState(false);
+  const isNarrow = useRoom() === "narrow";
+  usePreparedSearch(isFocused);
+
+  return (
+    <View style={[styles.box, isFocused && styles.focused]}>
+      {!isNarrow && <Icon name="search" color="secondary" />}
+      <TextInput
+        aria-label="Search releases"
+        placeholder="Search"
+        placeholderTextColor={palette.placeholder}
+        value={query}
+        onChangeText={setQuery}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        testID="search-input"
+        style={styles.input}
+      />
+      {query !== "" && (
+        <GlyphButton
+          icon="close"
+          label="Clear search"
+          color="secondary"
+          onPress={() => setQuery("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    box: {
+      ...across,
+      flexGrow: 1,
+      flexBasis: 112,
+      paddingLeft: space.sm,
+      backgroundColor: palette.card,
+      borderColor: palette.divider,
+      borderRadius: corner.card,
+      borderWidth: 1,
+    },
+    focused: { backgroundColor: palette.focusFill, borderColor: palette.primary },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: THUMB,
+      padding: 0,
+      paddingLeft: space.xs,
+      fontSize: type.body.fontSize,
+      color: palette.text,
+      // The box shows the focus.
+      outlineStyle: "solid",
+      outlineWidth: 0,
+    },
+  })
+);

@@ -1,0 +1,80 @@
+import { use, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { VALUE_NAMES } from "@/core/release/names";
+import type { Release } from "@/core/release/release";
+import { statusAfter } from "@/core/release/rules";
+import { STATUS_LOOKS } from "@/domains/releases/components/looks";
+import { openRowPrompt, setSwipedRow } from "@/store/reviewActions";
+import { themed, usePalette } from "@/theme/themed";
+import { corner, space } from "@/theme/tokens";
+
+import { DELETE_WIDTH, SwipeOffset } from "./SwipeArea";
+
+interface SwipeLayerProps {
+  release: Release;
+  /** What slides. */
+  children: ReactNode;
+}
+
+/** Lies over the one row that is being swiped, with what each direction does beneath. */
+export function SwipeLayer({ release, children }: SwipeLayerProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const offset = use(SwipeOffset);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset?.get() ?? 0 }] }));
+  const next = statusAfter(release.status);
+  const { icon, tone } = STATUS_LOOKS[next];
+
+  return (
+    <View style={styles.layer}>
+      <View aria-hidden style={[styles.side, { backgroundColor: palette[`${tone}Fill`] }]}>
+        <View style={styles.action}>
+          <Icon name={icon} color={tone} size="large" />
+          <Text variant="label" color={tone} style={styles.name}>
+            {VALUE_NAMES[next]}
+          </Text>
+        </View>
+      </View>
+      <View style={[styles.side, styles.deleteSide]}>
+        <Touchable
+          label={`Delete ${release.label}`}
+          onPress={() => openRowPrompt("delete", release.id)}
+          testID="row-delete"
+          style={styles.action}
+        >
+          <Icon name="trash-outline" color="onSolid" size="large" />
+          <Text variant="label" color="onSolid">
+            Delete
+          </Text>
+        </Touchable>
+      </View>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, sliding]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => setSwipedRow(null)}>
+          {children}
+        </Pressable>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    layer: {
+      position: "absolute",
+      top: space.xs,
+      bottom: space.xs,
+      left: space.lg,
+      right: space.lg,
+      flexDirection: "row",
+    },
+    side: { flex: 1, margin: 1, borderRadius: corner.card },
+    deleteSide: { alignItems: "flex-end", backgroundColor: palette.dangerSolid },
+    action: { flex: 1, width: DELETE_WIDTH, alignItems: "center", justifyContent: "center" },
+    name: { textAlign: "center" },
+  })
+);

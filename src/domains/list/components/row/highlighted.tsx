@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { Text, type TextStyle } from "react-native";
+
+import { findSpans } from "@/core/view/fold";
+
+/** `text` for a Text's children, with each match of `needle` in `style`. */
+export function highlighted(text: string, needle: string, style: TextStyle): ReactNode {
+  const spans = findSpans(text, needle);
+  if (spans.length === 0) return text;
+
+  const parts: ReactNode[] = [];
+  let done = 0;
+  for (const [index, [start, end]] of spans.entries()) {
+    parts.push(
+      text.slice(done, start),
+      <Text key={index} testID="match" style={style}>
+        {text.slice(start, end)}
+      </Text>
+    );
+    done = end;
+  }
+  return [...parts, text.slice(done)];
+}

@@ -1,0 +1,61 @@
+import type { ViewProps } from "react-native";
+
+import { onKeys } from "@/components/ui/keys";
+import { fullName, VALUE_NAMES } from "@/core/release/names";
+import type { Release } from "@/core/release/release";
+import { statusAfter } from "@/core/release/rules";
+import { cycleStatus } from "@/store/releaseActions";
+import { openRowPrompt } from "@/store/reviewActions";
+import { endSelection, toggleSelected } from "@/store/selectionActions";
+
+/**
+ * Gives a row's title the tap, both swipes and the long press, for screen readers and keyboards.
+ * They go on a View, because iOS builds a Text's accessibility element without its actions.
+ */
+export function rowAccess(
+  release: Release,
+  isSelected: boolean | undefined,
+  onPress: () => void
+): ViewProps {
+  const { id, status, priority, checklistState } = release;
+  const advance = (): void => cycleStatus(id);
+  const remove = (): void => openRowPrompt("delete", id);
+  const select = (): void => toggleSelected(id);
+  const actions: Record<string, () => void> = { activate: onPress, advance, remove, select };
+
+  const shared: ViewProps = {
+    accessible: true,
+    // One role in both modes: a browser would replace the element, and lose its focus.
+    role: "button",
+    "aria-label":
+      `${fullName(release)}, ${VALUE_NAMES[status]}, ${VALUE_NAMES[priority]} priority, ` +
+      `checklist ${VALUE_NAMES[checklistState].toLowerCase()}`,
+    onAccessibilityAction: ({ nativeEvent }) => actions[nativeEvent.actionName]?.(),
+  };
+  if (isSelected !== undefined) {
+    return {
+      ...shared,
+      ...onKeys({ x: select, Escape: endSelection }),
+      // Phones read the first of these and browsers the second.
+      accessibilityState: { selected: isSelected },
+      "aria-pressed": isSelected,
+      accessibilityActions: [{ name: "activate", label: isSelected ? "Deselect" : "Select" }],
+    };
+  }
+  return {
+    ...shared,
+    ...onKeys({
+      ArrowRight: advance,
+      ArrowLeft: remove,
+      Delete: remove,
+      Backspace: remove,
+      x: select,
+    }),
+    accessibilityActions: [
+      { name: "activate", label: "Open" },
+      { name: "advance", label: `Set status to ${VALUE_NAMES[statusAfter(status)]}` },
+      { name: "remove", label: "Delete" },
+      { name: "select", label: "Select" },
+    ],
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { Platform, StyleSheet } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Labelled } from "@/components/ui/Labelled";
+import { Text } from "@/components/ui/Text";
+import { csvRecords } from "@/core/csv/write";
+import type { Release } from "@/core/release/release";
+import { useNotebook } from "@/store/state";
+import { space } from "@/theme/tokens";
+import { counted, singleLine } from "@/utils/text";
+
+/** The row count and the first three records, header included. */
+export function CsvPreview({ rows }: { rows: readonly Release[] }): ReactNode {
+  const delimiter = useNotebook((state) => state.settings.csvDelimiter);
+  return (
+    <Labelled label={counted(rows.length, "row")} aside="First lines of the CSV">
+      <Card style={styles.records}>
+        {csvRecords(rows.slice(0, 2), delimiter).map((record, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color={index === 0 ? "secondary" : "text"}
+            numberOfLines={6}
+            style={styles.record}
+          >
+            {singleLine(record)}
+          </Text>
+        ))}
+      </Card>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  records: { gap: space.md },
+  record: { fontFamily: Platform.OS === "ios" ? "Menlo" : "monospace", writingDirection: "ltr" },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/feedback/Notice";
+import type { WriteLock } from "@/core/notebook/notebook";
+import { retrySave } from "@/store/commit";
+import { useNotebook } from "@/store/state";
+
+import { useRoutes } from "./useRoutes";
+
+const LOCK_WORDS: Record<WriteLock, { title: string; detail: string }> = {
+  unreadable: {
+    title: "Could not read your releases",
+    detail: "They are untouched, and nothing will be saved over them. Close the app and reopen it.",
+  },
+  newerVersion: {
+    title: "Saved by a newer version of the app",
+    detail: "Changes made here will not be saved. Update the app to keep working.",
+  },
+};
+
+/** Stays for as long as changes are not reaching the storage. */
+export function SaveNotice(): ReactNode {
+  const lock = useNotebook((state) => state.lock);
+  const hasSaveFailed = useNotebook((state) => state.hasSaveFailed);
+  const { openExport } = useRoutes();
+  const exportAction = { title: "Export", onPress: openExport };
+
+  if (lock) {
+    return (
+      <Notice
+        tone="danger"
+        {...LOCK_WORDS[lock]}
+        actions={hasSaveFailed ? [exportAction] : undefined}
+      />
+    );
+  }
+  if (!hasSaveFailed) return null;
+  return (
+    <Notice
+      tone="danger"
+      title="Could not save"
+      detail="Storage may be full. Your latest changes will be lost when the app closes."
+      actions={[{ title: "Retry", onPress: retrySave, testID: "notice-retry" }, exportAction]}
+    />
+  );
+}

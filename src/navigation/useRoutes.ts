@@ -1,0 +1,52 @@
+import { router, useNavigation, type Href } from "expo-router";
+import { useEffect, useRef } from "react";
+
+import type { EditorLink } from "@/core/notebook/editorLink";
+import { newId } from "@/services/ids";
+import { ensureRoom } from "@/store/editorActions";
+
+interface Routes {
+  openRelease: (id: string) => void;
+  openEditor: (link?: EditorLink) => void;
+  openExport: () => void;
+  openSettings: () => void;
+  back: () => void;
+}
+
+/** The ways out of a screen. Each visit takes only one, so a double tap navigates once. */
+export function useRoutes(): Routes {
+  const navigation = useNavigation();
+  const isPushing = useRef(false);
+
+  // The router queues a push, so the screen stays focused for a moment after it.
+  useEffect(
+    () =>
+      navigation.addListener("focus", () => {
+        isPushing.current = false;
+      }),
+    [navigation]
+  );
+
+  const push = (href: Href): void => {
+    if (isPushing.current || !navigation.isFocused()) return;
+    isPushing.current = true;
+    router.push(href);
+  };
+
+  return {
+    openRelease: (id) => push({ pathname: "/release", params: { id } }),
+    openEditor: (link = {}) => {
+      const addsRelease = !link.draft && (!link.release || link.as);
+      if (addsRelease && !ensureRoom()) return;
+      push({ pathname: "/editor", params: { draft: newId(), ...link } });
+    },
+    openExport: () => push("/export"),
+    openSettings: () => push("/settings"),
+    back: () => {
+      if (!navigation.isFocused()) return;
+      // After a link or a reload there is no screen beneath.
+      if (navigation.canGoBack()) navigation.goBack();
+      else router.replace("/");
+    },
+  };
+}
