@@ -1,1 +1,1 @@
-export { DeadEndScreen as default } from "@/navigation/DeadEndScreen";
+export { MissingReleaseScreen as default } from "@/navigation/MissingReleaseScreen";

@@ -2,4 +2,4 @@
 import "@/navigation/useBrowserBack";
 
 export { CrashScreen as ErrorBoundary } from "@/shell/CrashScreen";
-export { NotebookStack as default } from "@/shell/NotebookStack";
+export { RootNavigator as default } from "@/shell/RootNavigator";

@@ -1,1 +1,1 @@
-export { PreferencesScreen as default } from "@/domains/settings/components/PreferencesScreen";
+export { AppSettingsScreen as default } from "@/domains/settings/components/AppSettingsScreen";

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
-import { draftFor } from "@/core/notebook/drafts";
+import { editFor } from "@/core/notebook/editing";
 import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "@/core/release/fields";
-import { keepDraft, saveDraft } from "@/store/editorActions";
+import { keepUnsaved, saveEdit } from "@/store/editorActions";
 import { deleteReleases, setChoice } from "@/store/releaseActions";
 import { getState } from "@/store/state";
 import { runToastAction } from "@/store/toasts";
@@ -42,10 +42,10 @@ export function perform(change) {
   const { releases, toast } = getState();
   const ids = change.stretch ? idsIn(releases, change.stretch) : [];
   const write = (id, link, fields) => {
-    const draft = draftFor(id, link, getState());
+    const draft = editFor(id, link, getState());
     const values = { ...draft.values, ...fields };
-    keepDraft({ ...draft, values });
-    saveDraft(draft, values);
+    keepUnsaved({ ...draft, values });
+    saveEdit(draft, values);
   };
 
   if (change.kind === "add") write(change.id, {}, { label: "New", riskNote: change.riskNote });

@@ -55,7 +55,7 @@ test("any run of changes agrees with a simple model, in memory and after a relau
         await jest.advanceTimersByTimeAsync(50);
       }
       await openNotebook();
-      expect(getState()).toMatchObject({ releases: model.list, drafts: [], damage: null });
+      expect(getState()).toMatchObject({ releases: model.list, unsaved: [], damage: null });
     }),
     { numRuns: 60 }
   );

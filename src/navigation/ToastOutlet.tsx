@@ -7,7 +7,7 @@ import { KeyboardStickyView } from "@/components/layout/keyboard";
 import { Button } from "@/components/ui/Button";
 import { useNotebook } from "@/store/state";
 import { runToastAction } from "@/store/toasts";
-import { column, space } from "@/theme/tokens";
+import { centeredColumn, spacing } from "@/theme/tokens";
 
 const useOutlets = create<{ ids: string[] }>()(() => ({ ids: [] }));
 
@@ -46,6 +46,6 @@ export function ToastOutlet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  outlet: { ...column, pointerEvents: "box-none" },
-  place: { marginHorizontal: space.lg, marginBottom: space.md },
+  outlet: { ...centeredColumn, pointerEvents: "box-none" },
+  place: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

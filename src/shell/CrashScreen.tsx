@@ -3,7 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { Placard } from "@/components/feedback/Placard";
+import { EmptyView } from "@/components/feedback/EmptyView";
 import { Button } from "@/components/ui/Button";
 import { resetView } from "@/store/reviewActions";
 import { PaletteProvider, themed } from "@/theme/themed";
@@ -28,20 +28,20 @@ function Apology({ onRestart }: { onRestart: () => void }): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
-      <Placard
+      <EmptyView
         icon="alert-circle-outline"
         title="Something went wrong"
         detail="Your releases have not been touched."
       >
         <Button kind="solid" title="Restart" onPress={onRestart} />
-      </Placard>
+      </EmptyView>
     </ScrollView>
   );
 }
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    page: { backgroundColor: palette.page },
+    page: { backgroundColor: palette.background },
     content: { flexGrow: 1, justifyContent: "center" },
   })
 );

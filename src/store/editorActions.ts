@@ -1,5 +1,5 @@
-import type { Draft } from "@/core/notebook/draft";
 import { mergeFields } from "@/core/notebook/merge";
+import type { UnsavedEdit } from "@/core/notebook/unsaved";
 import { MAX_RELEASES } from "@/core/release/fields";
 import type { ReleaseFields } from "@/core/release/release";
 import { newRelease, revised, sameFields } from "@/core/release/rules";
@@ -25,16 +25,16 @@ export function ensureRoom(): boolean {
 }
 
 /** A draft is stored only while it differs from what the editor opened with. */
-export function keepDraft(draft: Draft): void {
-  if (sameFields(draft.values, draft.initial)) return discardDraft(draft.id);
-  setState({ drafts: [...otherDrafts(draft.id), draft] });
+export function keepUnsaved(draft: UnsavedEdit): void {
+  if (sameFields(draft.values, draft.initial)) return discardUnsaved(draft.id);
+  setState({ unsaved: [...otherUnsaved(draft.id), draft] });
   void save();
 }
 
-export function discardDraft(id: string): void {
-  const drafts = otherDrafts(id);
-  if (drafts.length === getState().drafts.length) return;
-  setState({ drafts });
+export function discardUnsaved(id: string): void {
+  const unsaved = otherUnsaved(id);
+  if (unsaved.length === getState().unsaved.length) return;
+  setState({ unsaved });
   void save();
 }
 
@@ -42,7 +42,7 @@ export function discardDraft(id: string): void {
  * Applies what the editor changed to the release as it stands now, or adds a release if there is
  * none. Returns false if there was no room.
  */
-export function saveDraft(draft: Draft, fields: ReleaseFields): boolean {
+export function saveEdit(draft: UnsavedEdit, fields: ReleaseFields): boolean {
   const state = getState();
   const existing = findRelease(state, draft.releaseId);
   if (!existing && !ensureRoom()) return false;
@@ -55,7 +55,7 @@ export function saveDraft(draft: Draft, fields: ReleaseFields): boolean {
     ? state.releases.map((row) => (row === existing ? saved : row))
     : [...state.releases, saved];
 
-  void commit({ releases, drafts: otherDrafts(draft.id), heldEntries: null }, () =>
+  void commit({ releases, unsaved: otherUnsaved(draft.id), heldEntries: null }, () =>
     selectNarrowed(getState()).some((row) => row.id === saved.id)
       ? { title: "Release saved" }
       : {
@@ -67,6 +67,6 @@ export function saveDraft(draft: Draft, fields: ReleaseFields): boolean {
   return true;
 }
 
-function otherDrafts(id: string): Draft[] {
-  return getState().drafts.filter((draft) => draft.id !== id);
+function otherUnsaved(id: string): UnsavedEdit[] {
+  return getState().unsaved.filter((draft) => draft.id !== id);
 }

@@ -1,4 +1,4 @@
-import { isAlreadySaved } from "@/core/notebook/drafts";
+import { isAlreadySaved } from "@/core/notebook/editing";
 import { mergeNotebooks } from "@/core/notebook/merge";
 import { afterPaint } from "@/services/afterPaint";
 import { newId } from "@/services/ids";
@@ -17,12 +17,12 @@ export async function openNotebook(): Promise<void> {
   lastSave = Promise.resolve(true);
 
   const { notebook, lock, damage, needsWrite } = await storage.open();
-  const unsaved = notebook.drafts.filter((draft) => !isAlreadySaved(draft, notebook.releases));
-  const hasStaleDrafts = unsaved.length < notebook.drafts.length;
+  const unsaved = notebook.unsaved.filter((draft) => !isAlreadySaved(draft, notebook.releases));
+  const hasStaleDrafts = unsaved.length < notebook.unsaved.length;
   setState({
     ...useNotebook.getInitialState(),
     ...notebook,
-    drafts: hasStaleDrafts ? unsaved : notebook.drafts,
+    unsaved: hasStaleDrafts ? unsaved : notebook.unsaved,
     recoveredDraftIds: unsaved.map((draft) => draft.id),
     lock,
     damage,

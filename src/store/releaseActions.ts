@@ -4,7 +4,7 @@ import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { revised, statusAfter } from "@/core/release/rules";
 import { NO_FILTER } from "@/core/view/filter";
-import { tick } from "@/services/haptics";
+import { playSelectionHaptic } from "@/services/haptics";
 import { removeSharedFiles } from "@/services/sharing";
 import { counted } from "@/utils/text";
 
@@ -29,7 +29,7 @@ export function setChoice<F extends keyof Choices>(
   });
   if (changed.length === 0) return;
 
-  tick();
+  playSelectionHaptic();
   const name = VALUE_NAMES[value];
   const outcome = field === "status" ? name : `${FIELD_NAMES[field]} ${name.toLowerCase()}`;
   void commitUndoable(releases, `${subject(changed)}: ${outcome}`);
@@ -70,7 +70,7 @@ export function deleteReleases(ids: Iterable<string>): void {
 export function deleteEverything(): void {
   forgetDamage();
   removeSharedFiles();
-  void commit({ releases: [], drafts: [], filter: NO_FILTER }, () => ({
+  void commit({ releases: [], unsaved: [], filter: NO_FILTER }, () => ({
     title: "All releases deleted",
   }));
 }

@@ -1,7 +1,7 @@
 import type { Settings } from "@/core/notebook/settings";
 import type { Status } from "@/core/release/fields";
 import { NO_FILTER, type ListFilter } from "@/core/view/filter";
-import { tick } from "@/services/haptics";
+import { playSelectionHaptic } from "@/services/haptics";
 import { toggled } from "@/utils/collections";
 
 import { selectEntries, selectListedRows, selectSelected } from "./selectors";
@@ -12,7 +12,7 @@ const HOLD_MS = 2000;
 let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function toggleStatusFilter(status: Status): void {
-  tick();
+  playSelectionHaptic();
   changeFilter({ statuses: toggled(getState().filter.statuses, status) });
 }
 
@@ -70,8 +70,8 @@ export function startWalk(): void {
 
 /** Returns the screens to how they are at launch, in case their state caused a crash. */
 export function resetView(): void {
-  setState(({ drafts }) => ({
-    recoveredDraftIds: drafts.map((draft) => draft.id),
+  setState(({ unsaved }) => ({
+    recoveredDraftIds: unsaved.map((draft) => draft.id),
     selectedIds: null,
     rowPrompt: null,
     toast: null,
@@ -89,7 +89,7 @@ function changeFilter(changes: Partial<ListFilter>): void {
 }
 
 function changeArrangement(changes: Partial<Settings>): void {
-  tick();
+  playSelectionHaptic();
   setState({ heldEntries: null, swipedId: null });
   changeSettings(changes);
   dropHiddenSelection();

@@ -1,4 +1,4 @@
-import { tick } from "@/services/haptics";
+import { playSelectionHaptic } from "@/services/haptics";
 import { toggled } from "@/utils/collections";
 
 import { selectListedRows } from "./selectors";
@@ -14,7 +14,7 @@ export function selectAllListed(): void {
 
 /** Starts selection mode if it is off. */
 export function toggleSelected(id: string): void {
-  tick();
+  playSelectionHaptic();
   setState(({ selectedIds }) => ({ selectedIds: toggled(selectedIds ?? [], id), swipedId: null }));
 }
 

@@ -23,7 +23,7 @@ export interface NotebookState extends Notebook {
   /** The one-time warning. */
   damage: Damage | null;
   hasSaveFailed: boolean;
-  /** The drafts that were found at launch, which the list offers to resume. */
+  /** The unsaved that were found at launch, which the list offers to resume. */
   recoveredDraftIds: readonly string[];
 
   filter: ListFilter;
@@ -44,7 +44,7 @@ export interface NotebookState extends Notebook {
 export const useNotebook = create<NotebookState>()(() => ({
   releases: [],
   settings: readSettings({}),
-  drafts: [],
+  unsaved: [],
   isOpen: false,
   lock: null,
   damage: null,

@@ -18,7 +18,7 @@ const TONES = ["neutral", "info", "warning", "danger", "success"];
 const PAIRS = [
   ...on(
     ["text", "secondary", "placeholder", "primary", "dangerText", ...TONES],
-    ["page", "card", "inset", "raised", "focusFill"]
+    ["background", "card", "inset", "raised", "focusFill"]
   ),
   ...on(["high", "medium", "low"], ["card", "focusFill"]),
   ...on(["onSolid"], ["primary", "dangerSolid", "critical"]),

@@ -1,6 +1,6 @@
 /** Colours by role. Every text colour reaches 4.5:1 on the surfaces that it is used on. */
 export const LIGHT = {
-  page: "#F8FAFC",
+  background: "#F8FAFC",
   card: "#FFFFFF",
   inset: "#F1F5F9",
   raised: "#FFFFFF",
@@ -43,7 +43,7 @@ export type ColorRole = keyof Palette;
 export type Tone = "neutral" | "info" | "warning" | "danger" | "success";
 
 export const DARK: Palette = {
-  page: "#020617",
+  background: "#020617",
   card: "#0F172A",
   inset: "#1E293B",
   raised: "#1E293B",

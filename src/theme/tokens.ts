@@ -2,13 +2,13 @@ import type { TextStyle, ViewStyle } from "react-native";
 
 import type { Palette } from "./palette";
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const corner = { control: 8, card: 16, pill: 999 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+export const radius = { control: 8, card: 16, pill: 999 } as const;
 
 /** The least height and width of anything that can be tapped. */
-export const THUMB = 44;
+export const MIN_TOUCH_SIZE = 44;
 
-export const type = {
+export const typography = {
   title: { fontSize: 22, lineHeight: 28, fontWeight: "700" },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: "600" },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
@@ -26,15 +26,19 @@ export const type = {
 } as const satisfies Record<string, TextStyle>;
 
 /** On wide screens the content is a centred column. */
-export const column = { width: "100%", maxWidth: 720, alignSelf: "center" } satisfies ViewStyle;
+export const centeredColumn = {
+  width: "100%",
+  maxWidth: 720,
+  alignSelf: "center",
+} satisfies ViewStyle;
 
-export const across = { flexDirection: "row", alignItems: "center" } satisfies ViewStyle;
+export const flexRow = { flexDirection: "row", alignItems: "center" } satisfies ViewStyle;
 
 export function cardSurface(palette: Palette): ViewStyle {
   return {
     backgroundColor: palette.card,
     borderColor: palette.divider,
-    borderRadius: corner.card,
+    borderRadius: radius.card,
     borderWidth: 1,
     boxShadow: `0 1px 2px ${palette.shadow}`,
   };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Tone } from "@/theme/palette";
 import { usePalette } from "@/theme/themed";
-import { corner, space, THUMB } from "@/theme/tokens";
+import { radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
 
 import { ButtonRow } from "../layout/ButtonRow";
 import { Icon } from "../ui/Icon";
@@ -51,13 +51,18 @@ export function Notice({ tone, title, detail, actions }: NoticeProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", gap: space.sm, padding: space.md, borderRadius: corner.control },
+  notice: {
+    flexDirection: "row",
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.control,
+  },
   words: { flex: 1 },
   action: {
     justifyContent: "center",
-    minHeight: THUMB,
-    marginBottom: -space.sm,
-    paddingRight: space.lg,
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: -spacing.sm,
+    paddingRight: spacing.lg,
   },
   actionName: { textDecorationLine: "underline" },
 });

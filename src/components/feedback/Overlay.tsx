@@ -6,7 +6,7 @@ import { themed } from "@/theme/themed";
 
 import { KeyboardAvoidingView } from "../layout/keyboard";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
-import { DRIVER, prefersStillness } from "../ui/motion";
+import { DRIVER, prefersReducedMotion } from "../ui/motion";
 
 const RISE = 24;
 
@@ -21,7 +21,7 @@ interface OverlayProps {
 export function Overlay({ label, place, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(prefersStillness() ? 0 : RISE));
+  const [translateY] = useState(() => new Animated.Value(prefersReducedMotion() ? 0 : RISE));
 
   useEffect(() => {
     const rise = Animated.timing(translateY, { toValue: 0, duration: 120, ...DRIVER });

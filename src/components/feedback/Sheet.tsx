@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { themed } from "@/theme/themed";
-import { column, corner, space } from "@/theme/tokens";
+import { centeredColumn, radius, spacing } from "@/theme/tokens";
 
-import { GlyphButton } from "../ui/GlyphButton";
+import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 
 import { Overlay } from "./Overlay";
@@ -28,7 +28,7 @@ export function Sheet({ title, subtitle, above, onClose, children }: SheetProps)
       <View style={styles.sheet}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
         >
           <View style={styles.head}>
             <View style={styles.titles}>
@@ -41,7 +41,7 @@ export function Sheet({ title, subtitle, above, onClose, children }: SheetProps)
                 </Text>
               )}
             </View>
-            <GlyphButton icon="close" label="Close" color="secondary" onPress={onClose} />
+            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
           </View>
           {children}
         </ScrollView>
@@ -53,17 +53,17 @@ export function Sheet({ title, subtitle, above, onClose, children }: SheetProps)
 const useStyles = themed((palette) =>
   StyleSheet.create({
     sheet: {
-      ...column,
+      ...centeredColumn,
       flexShrink: 1,
       backgroundColor: palette.card,
       borderColor: palette.divider,
-      borderTopLeftRadius: corner.card,
-      borderTopRightRadius: corner.card,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
       borderWidth: 1,
       borderBottomWidth: 0,
     },
-    content: { gap: space.lg, padding: space.lg },
-    head: { flexDirection: "row", marginRight: -space.sm, marginTop: -space.sm },
-    titles: { flex: 1, justifyContent: "center", paddingTop: space.sm },
+    content: { gap: spacing.lg, padding: spacing.lg },
+    head: { flexDirection: "row", marginRight: -spacing.sm, marginTop: -spacing.sm },
+    titles: { flex: 1, justifyContent: "center", paddingTop: spacing.sm },
   })
 );

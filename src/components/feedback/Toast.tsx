@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { across, corner, space } from "@/theme/tokens";
+import { flexRow, radius, spacing } from "@/theme/tokens";
 
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -41,20 +41,20 @@ export function Toast({ tone, title, detail, action }: ToastProps): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     toast: {
-      ...across,
-      gap: space.sm,
+      ...flexRow,
+      gap: spacing.sm,
       minHeight: 52,
-      paddingLeft: space.md,
-      paddingRight: space.sm,
+      paddingLeft: spacing.md,
+      paddingRight: spacing.sm,
       backgroundColor: palette.raised,
       borderColor: palette.divider,
       borderWidth: 1,
       borderLeftWidth: 4,
-      borderRadius: corner.control,
+      borderRadius: radius.control,
       boxShadow: `0 2px 16px ${palette.deepShadow}`,
     },
     success: { borderLeftColor: palette.success },
     danger: { borderLeftColor: palette.danger },
-    words: { flex: 1, paddingVertical: space.sm },
+    words: { flex: 1, paddingVertical: spacing.sm },
   })
 );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { column, space } from "@/theme/tokens";
+import { centeredColumn, spacing } from "@/theme/tokens";
 
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -16,6 +16,6 @@ export function BottomBar({ children }: { children: ReactNode }): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     bar: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.divider },
-    content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md },
+    content: { ...centeredColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   })
 );

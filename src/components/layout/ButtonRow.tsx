@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 /** Buttons side by side, or stacked where they do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
@@ -9,5 +9,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

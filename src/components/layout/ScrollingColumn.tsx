@@ -2,7 +2,7 @@ import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { column, space } from "@/theme/tokens";
+import { centeredColumn, spacing } from "@/theme/tokens";
 
 import { KeyboardAwareScrollView } from "./keyboard";
 
@@ -31,7 +31,7 @@ export function ScrollingColumn({ topic, children }: ScrollingColumnProps): Reac
       ref={scroller}
       bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -39,5 +39,5 @@ export function ScrollingColumn({ topic, children }: ScrollingColumnProps): Reac
 }
 
 const styles = StyleSheet.create({
-  content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg },
+  content: { ...centeredColumn, flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
 });

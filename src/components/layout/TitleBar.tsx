@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { across, column, space } from "@/theme/tokens";
+import { flexRow, centeredColumn, spacing } from "@/theme/tokens";
 
 import { Text } from "../ui/Text";
 
@@ -38,13 +38,13 @@ export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps):
 const useStyles = themed((palette) =>
   StyleSheet.create({
     bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.divider },
-    content: { ...across, ...column, flexWrap: "wrap", paddingHorizontal: space.sm },
+    content: { ...flexRow, ...centeredColumn, flexWrap: "wrap", paddingHorizontal: spacing.sm },
     // Equal sides centre the title. Where large text leaves no room, the last one takes a new line.
-    side: { ...across, minWidth: "32%" },
+    side: { ...flexRow, minWidth: "32%" },
     trailing: { justifyContent: "flex-end", marginLeft: "auto" },
     titles: { flexGrow: 1, justifyContent: "center", minHeight: 56, maxWidth: "100%" },
     centred: { textAlign: "center" },
     // It may overhang the sides, so that a long count does not wrap the bar.
-    subtitle: { marginHorizontal: -space.sm, textAlign: "center" },
+    subtitle: { marginHorizontal: -spacing.sm, textAlign: "center" },
   })
 );

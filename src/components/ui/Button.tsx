@@ -3,15 +3,15 @@ import { StyleSheet } from "react-native";
 
 import type { ColorRole } from "@/theme/palette";
 import { themed } from "@/theme/themed";
-import { across, corner, space, THUMB } from "@/theme/tokens";
+import { flexRow, radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
-import { Springy } from "./Springy";
+import { PressableScale } from "./PressableScale";
 import { Text } from "./Text";
 
 type Kind = "solid" | "outline" | "plain" | "dangerSolid" | "dangerOutline";
 
-const INK: Record<Kind, ColorRole> = {
+const TEXT_COLORS: Record<Kind, ColorRole> = {
   solid: "onSolid",
   outline: "primary",
   plain: "primary",
@@ -45,41 +45,41 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Springy
+    <PressableScale
       {...rest}
       label={label}
       disabled={disabled}
       placement={[fills && styles.fills, disabled && styles.disabled]}
       style={[styles.button, styles[kind]]}
     >
-      {icon && <Icon name={icon} color={INK[kind]} />}
-      <Text variant="strong" color={INK[kind]} style={styles.title}>
+      {icon && <Icon name={icon} color={TEXT_COLORS[kind]} />}
+      <Text variant="strong" color={TEXT_COLORS[kind]} style={styles.title}>
         {title}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} color={INK[kind]} />}
-    </Springy>
+      {trailingIcon && <Icon name={trailingIcon} color={TEXT_COLORS[kind]} />}
+    </PressableScale>
   );
 }
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
     button: {
-      ...across,
+      ...flexRow,
       flexGrow: 1,
       justifyContent: "center",
-      gap: space.xs,
-      minHeight: THUMB,
-      minWidth: THUMB,
-      paddingHorizontal: space.md,
-      paddingVertical: space.xs,
-      borderRadius: corner.control,
+      gap: spacing.xs,
+      minHeight: MIN_TOUCH_SIZE,
+      minWidth: MIN_TOUCH_SIZE,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
+      borderRadius: radius.control,
     },
     fills: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
     disabled: { opacity: 0.4 },
     title: { flexShrink: 1, textAlign: "center" },
-    solid: { backgroundColor: palette.primary, paddingHorizontal: space.lg },
+    solid: { backgroundColor: palette.primary, paddingHorizontal: spacing.lg },
     outline: { borderWidth: 1, borderColor: palette.primary },
-    plain: { paddingHorizontal: space.sm },
+    plain: { paddingHorizontal: spacing.sm },
     dangerSolid: { backgroundColor: palette.dangerSolid },
     dangerOutline: { borderWidth: 1, borderColor: palette.dangerText },
   })

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { cardSurface, space } from "@/theme/tokens";
+import { cardSurface, spacing } from "@/theme/tokens";
 
 export function Card({ style, ...rest }: ViewProps): ReactNode {
   const styles = useStyles();
@@ -10,5 +10,5 @@ export function Card({ style, ...rest }: ViewProps): ReactNode {
 }
 
 const useStyles = themed((palette) =>
-  StyleSheet.create({ card: { ...cardSurface(palette), gap: space.lg, padding: space.lg } })
+  StyleSheet.create({ card: { ...cardSurface(palette), gap: spacing.lg, padding: spacing.lg } })
 );

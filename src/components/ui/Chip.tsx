@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { across, corner, space, THUMB } from "@/theme/tokens";
+import { flexRow, radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
 
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -26,14 +26,14 @@ export function Chip({ isOn, style, ...rest }: ChipProps): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     chip: {
-      ...across,
+      ...flexRow,
       justifyContent: "center",
-      gap: space.xs,
-      minHeight: THUMB,
-      paddingHorizontal: space.md,
+      gap: spacing.xs,
+      minHeight: MIN_TOUCH_SIZE,
+      paddingHorizontal: spacing.md,
       backgroundColor: palette.card,
       borderColor: palette.divider,
-      borderRadius: corner.pill,
+      borderRadius: radius.pill,
       borderWidth: 1,
     },
     on: { backgroundColor: palette.focusFill, borderColor: palette.primary },

@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
-import { THUMB } from "@/theme/tokens";
+import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 import { DOUBLE_TAP_MS } from "@/utils/taps";
 
 const RECENT_MS = 1000;
 
 let lastPress: { x: number; y: number; time: number } | undefined;
 
-export function notePress(event: GestureResponderEvent | undefined): void {
+export function recordPress(event: GestureResponderEvent | undefined): void {
   const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
   // A press from the keyboard has no position.
   lastPress = x || y ? { x, y, time: Date.now() } : undefined;
@@ -34,5 +34,11 @@ export function DoubleTapGuard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: "absolute", width: THUMB, height: THUMB, margin: -THUMB / 2, zIndex: 1 },
+  cover: {
+    position: "absolute",
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    margin: -MIN_TOUCH_SIZE / 2,
+    zIndex: 1,
+  },
 });

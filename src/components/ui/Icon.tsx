@@ -2,8 +2,8 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 
-import { useInk } from "@/theme/ink";
 import type { ColorRole } from "@/theme/palette";
+import { useTextColors } from "@/theme/textColors";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -17,9 +17,9 @@ interface IconProps {
 
 /** One glyph of a font that is loaded at launch: cheaper in a list than Ionicons' own component. */
 export function Icon({ name, color, size = "medium" }: IconProps): ReactNode {
-  const ink = useInk();
+  const textColors = useTextColors();
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles[size], ink[color]]}>
+    <Text aria-hidden allowFontScaling={false} style={[styles[size], textColors[color]]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { across, space } from "@/theme/tokens";
+import { flexRow, spacing } from "@/theme/tokens";
 
 import { Text } from "./Text";
 
@@ -29,6 +29,6 @@ export function Labelled({ label, aside, children }: LabelledProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.sm },
-  line: { ...across, flexWrap: "wrap", justifyContent: "space-between", columnGap: space.sm },
+  group: { gap: spacing.sm },
+  line: { ...flexRow, flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
 });

@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 
-import { useInk } from "@/theme/ink";
 import type { ColorRole } from "@/theme/palette";
-import { type } from "@/theme/tokens";
+import { useTextColors } from "@/theme/textColors";
+import { typography } from "@/theme/tokens";
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof type;
+  variant?: keyof typeof typography;
   color?: ColorRole;
 }
 
 export function Text({ variant = "body", color = "text", style, ...rest }: TextProps): ReactNode {
-  const ink = useInk();
-  return <NativeText {...rest} style={[styles[variant], ink[color], style]} />;
+  const textColors = useTextColors();
+  return <NativeText {...rest} style={[styles[variant], textColors[color], style]} />;
 }
 
-const styles = StyleSheet.create({ ...type });
+const styles = StyleSheet.create({ ...typography });

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { notePress } from "./DoubleTapGuard";
+import { recordPress } from "./DoubleTapGuard";
 import { onKeys } from "./keys";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "aria-label"> {
@@ -33,7 +33,7 @@ export function Touchable({
       aria-label={label}
       role={role}
       onPress={(event) => {
-        notePress(event);
+        recordPress(event);
         onPress();
       }}
       style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}

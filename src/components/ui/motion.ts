@@ -15,6 +15,6 @@ export function followMotionSetting(): () => void {
   return () => subscription.remove();
 }
 
-export function prefersStillness(): boolean {
+export function prefersReducedMotion(): boolean {
   return isReduced;
 }

@@ -6,7 +6,7 @@ import { rows } from "@testing/rows";
 import { mergeNotebooks } from "./merge";
 
 function merged(base, mine, theirs) {
-  const notebook = (releases) => ({ releases, settings: {}, drafts: [] });
+  const notebook = (releases) => ({ releases, settings: {}, unsaved: [] });
   // The other tab's rows always arrive as copies.
   return mergeNotebooks(notebook(base), notebook(mine), notebook(structuredClone(theirs))).releases;
 }

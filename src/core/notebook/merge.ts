@@ -12,7 +12,7 @@ export function mergeNotebooks(base: Notebook, mine: Notebook, theirs: Notebook)
   return {
     releases: mergeLists(base.releases, mine.releases, theirs.releases, mergeRelease),
     settings: mergeValues(base.settings, mine.settings, theirs.settings),
-    drafts: mergeLists(base.drafts, mine.drafts, theirs.drafts, mergeValues),
+    unsaved: mergeLists(base.unsaved, mine.unsaved, theirs.unsaved, mergeValues),
   };
 }
 

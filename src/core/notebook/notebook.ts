@@ -1,13 +1,13 @@
 import type { Release } from "@/core/release/release";
 
-import type { Draft } from "./draft";
 import type { Settings } from "./settings";
+import type { UnsavedEdit } from "./unsaved";
 
 /** Everything that is stored. */
 export interface Notebook {
   releases: readonly Release[];
   settings: Settings;
-  drafts: readonly Draft[];
+  unsaved: readonly UnsavedEdit[];
 }
 
 /** Why nothing may be written until the next launch. */

@@ -3,7 +3,7 @@ import { FIELD_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { clip, singleLine, splitsPair } from "@/utils/text";
 
-import { findSpans } from "./fold";
+import { findSpans } from "./normalize";
 import { matchesHeading } from "./search";
 
 /** About what two lines of a row hold on a phone. */

@@ -6,7 +6,7 @@ import type { StorageBackend } from "./backend";
 import { keepCorruptCopy, removeCorruptCopies } from "./corruptCopies";
 import { decodeNotebook } from "./decode";
 import {
-  DRAFTS_KEY,
+  UNSAVED_KEY,
   PAGE_COUNT_KEY,
   pageIndexOf,
   partKey,
@@ -23,7 +23,7 @@ interface Reading {
   needsWrite: boolean;
 }
 
-const FIXED_KEYS = [RELEASES_KEY, PAGE_COUNT_KEY, SETTINGS_KEY, DRAFTS_KEY];
+const FIXED_KEYS = [RELEASES_KEY, PAGE_COUNT_KEY, SETTINGS_KEY, UNSAVED_KEY];
 
 /** Reads and writes the notebook. It remembers what is stored, and takes one call at a time. */
 export class NotebookStorage {
@@ -72,7 +72,7 @@ export class NotebookStorage {
   }
 
   /** Writes the parts that changed. Drafts go last, so one is removed only after its row is safe. */
-  async write({ releases, settings, drafts }: Notebook): Promise<void> {
+  async write({ releases, settings, unsaved }: Notebook): Promise<void> {
     if (this.lock) throw new Error(`The notebook is locked: ${this.lock}`);
 
     if (this.uncopied !== null) {
@@ -90,10 +90,10 @@ export class NotebookStorage {
       this.stored = { ...this.stored, settings };
       this.hasSettings = true;
     }
-    if (drafts !== this.stored.drafts) {
-      if (drafts.length > 0) await this.set([[DRAFTS_KEY, JSON.stringify(drafts)]]);
-      else await this.remove([DRAFTS_KEY]);
-      this.stored = { ...this.stored, drafts };
+    if (unsaved !== this.stored.unsaved) {
+      if (unsaved.length > 0) await this.set([[UNSAVED_KEY, JSON.stringify(unsaved)]]);
+      else await this.remove([UNSAVED_KEY]);
+      this.stored = { ...this.stored, unsaved };
     }
   }
 

@@ -1,12 +1,12 @@
-import { readDrafts } from "@/core/notebook/draft";
 import type { Damage, Notebook } from "@/core/notebook/notebook";
 import { readSettings } from "@/core/notebook/settings";
+import { readUnsaved } from "@/core/notebook/unsaved";
 import { readRows } from "@/core/release/readRows";
 import type { Release } from "@/core/release/release";
 import { readJson } from "@/utils/json";
 
 import {
-  DRAFTS_KEY,
+  UNSAVED_KEY,
   PAGE_COUNT_KEY,
   pageIndexOf,
   partKey,
@@ -45,7 +45,7 @@ export function decodeNotebook(texts: ReadonlyMap<string, string>, newId: () => 
       releases: rows,
       settings: readSettings(readJson(texts.get(SETTINGS_KEY))),
       // Most launches have no draft, and then never load its schema.
-      drafts: texts.has(DRAFTS_KEY) ? readDrafts(readJson(texts.get(DRAFTS_KEY))) : [],
+      unsaved: texts.has(UNSAVED_KEY) ? readUnsaved(readJson(texts.get(UNSAVED_KEY))) : [],
     },
     // A row that was repaired is a new object, so its page counts as changed at the next write.
     pages:

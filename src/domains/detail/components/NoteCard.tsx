@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { LongNote } from "@/core/release/fields";
 import { FIELD_NAMES, SHORT_NOTE_NAMES } from "@/core/release/names";
-import { across, space, THUMB } from "@/theme/tokens";
+import { flexRow, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
 
 const EMPTY = "Nothing noted yet";
 
@@ -52,7 +52,7 @@ export function NoteCard({ note, text, onEdit, onAddLine }: NoteCardProps): Reac
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  head: { ...across, flexWrap: "wrap", justifyContent: "space-between", paddingLeft: space.lg },
-  add: { ...across, gap: space.xs, minHeight: THUMB, paddingHorizontal: space.lg },
-  text: { minHeight: THUMB, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  head: { ...flexRow, flexWrap: "wrap", justifyContent: "space-between", paddingLeft: spacing.lg },
+  add: { ...flexRow, gap: spacing.xs, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
+  text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

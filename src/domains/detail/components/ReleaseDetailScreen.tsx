@@ -11,11 +11,11 @@ import { LONG_NOTES, type LongNote } from "@/core/release/fields";
 import type { Release } from "@/core/release/release";
 import { longTime } from "@/core/release/times";
 import { QuickChangeSheet } from "@/domains/editing/components/QuickChangeSheet";
-import { DeleteQuestion } from "@/domains/releases/components/DeleteQuestion";
-import { BackArrow } from "@/navigation/BackArrow";
-import { DeadEndScreen } from "@/navigation/DeadEndScreen";
-import { Page } from "@/navigation/Page";
+import { DeleteDialog } from "@/domains/releases/components/DeleteDialog";
+import { BackButton } from "@/navigation/BackButton";
+import { MissingReleaseScreen } from "@/navigation/MissingReleaseScreen";
 import { SaveNotice } from "@/navigation/SaveNotice";
+import { ScreenFrame } from "@/navigation/ScreenFrame";
 import { useRoutes } from "@/navigation/useRoutes";
 import { findRelease, useNotebook } from "@/store/state";
 import { withCommas } from "@/utils/text";
@@ -32,7 +32,7 @@ export function ReleaseDetailScreen(): ReactNode {
   // A release that is deleted here stays in sight while the screen slides away.
   const [deleted, setDeleted] = useState<Release>();
   const release = current ?? deleted;
-  return release ? <Detail release={release} onDeleted={setDeleted} /> : <DeadEndScreen />;
+  return release ? <Detail release={release} onDeleted={setDeleted} /> : <MissingReleaseScreen />;
 }
 
 interface DetailProps {
@@ -48,12 +48,12 @@ function Detail({ release, onDeleted }: DetailProps): ReactNode {
   const closePrompt = (): void => setPrompt(undefined);
 
   return (
-    <Page
+    <ScreenFrame
       titleBar={
         <TitleBar
           title="Release"
           subtitle={walk && `${withCommas(walk.position)} of ${withCommas(walk.length)}`}
-          leading={<BackArrow />}
+          leading={<BackButton />}
           trailing={
             <Button
               kind="plain"
@@ -112,7 +112,7 @@ function Detail({ release, onDeleted }: DetailProps): ReactNode {
         </View>
       </ScrollingColumn>
       {prompt === "delete" ? (
-        <DeleteQuestion
+        <DeleteDialog
           ids={[id]}
           onDismiss={closePrompt}
           onDeleted={() => {
@@ -124,7 +124,7 @@ function Detail({ release, onDeleted }: DetailProps): ReactNode {
       ) : (
         prompt && <QuickChangeSheet release={release} note={prompt} onClose={closePrompt} />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }
 

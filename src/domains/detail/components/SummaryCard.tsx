@@ -9,7 +9,7 @@ import { isReadyButIncomplete } from "@/core/release/rules";
 import { IncompleteTag } from "@/domains/releases/components/IncompleteTag";
 import { InstantPicker } from "@/domains/releases/components/InstantPicker";
 import { PriorityTag } from "@/domains/releases/components/PriorityTag";
-import { across, space } from "@/theme/tokens";
+import { flexRow, spacing } from "@/theme/tokens";
 
 export function SummaryCard({ release }: { release: Release }): ReactNode {
   return (
@@ -37,7 +37,7 @@ export function SummaryCard({ release }: { release: Release }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: space.sm },
-  facts: { ...across, flexWrap: "wrap", gap: space.sm },
+  heading: { gap: spacing.sm },
+  facts: { ...flexRow, flexWrap: "wrap", gap: spacing.sm },
   version: { flexShrink: 1 },
 });

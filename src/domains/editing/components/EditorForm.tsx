@@ -6,23 +6,23 @@ import { Notice } from "@/components/feedback/Notice";
 import { ScrollingColumn } from "@/components/layout/ScrollingColumn";
 import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
-import type { Draft } from "@/core/notebook/draft";
+import type { UnsavedEdit } from "@/core/notebook/unsaved";
 import { LONG_NOTES, type Note } from "@/core/release/fields";
 import type { ReleaseFields } from "@/core/release/release";
 import { ChoicePicker } from "@/domains/releases/components/ChoicePicker";
-import { Page } from "@/navigation/Page";
+import { ScreenFrame } from "@/navigation/ScreenFrame";
 import { findRelease, useNotebook } from "@/store/state";
-import { space } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 import { useEditor } from "../hooks/useEditor";
 
-import { DiscardQuestion } from "./DiscardQuestion";
+import { DiscardDialog } from "./DiscardDialog";
 import { NoteField } from "./NoteField";
 
 const CHOICES = ["priority", "checklistState", "status"] as const;
 
 interface EditorFormProps {
-  draft: Draft;
+  draft: UnsavedEdit;
   focusedNote: Note | undefined;
 }
 
@@ -43,7 +43,7 @@ export function EditorForm({ draft, focusedNote }: EditorFormProps): ReactNode {
   );
 
   return (
-    <Page
+    <ScreenFrame
       titleBar={
         <TitleBar
           title={isEditing ? "Edit release" : "New release"}
@@ -77,8 +77,8 @@ export function EditorForm({ draft, focusedNote }: EditorFormProps): ReactNode {
         ))}
         {LONG_NOTES.map((name) => field(name))}
       </ScrollingColumn>
-      {isAsking && <DiscardQuestion onDiscard={discard} onKeep={keepEditing} />}
-    </Page>
+      {isAsking && <DiscardDialog onDiscard={discard} onKeep={keepEditing} />}
+    </ScreenFrame>
   );
 }
 
@@ -97,7 +97,7 @@ function SaveControl({ control, onSave }: SaveControlProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: space.md },
+  pair: { flexDirection: "row", gap: spacing.md },
   half: { flex: 1 },
-  save: { marginRight: space.sm },
+  save: { marginRight: spacing.sm },
 });

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
-import { Field } from "@/components/ui/Field";
+import { TextField } from "@/components/ui/TextField";
 import type { LongNote } from "@/core/release/fields";
 import { FIELD_NAMES } from "@/core/release/names";
 
 import type { LineComposer } from "../hooks/useLineComposer";
 
-import { DiscardQuestion } from "./DiscardQuestion";
+import { DiscardDialog } from "./DiscardDialog";
 
 interface LineFormProps {
   composer: LineComposer;
@@ -19,7 +19,7 @@ export function LineForm({ composer, field }: LineFormProps): ReactNode {
   const add = (): void => composer.add(field);
   return (
     <>
-      <Field
+      <TextField
         autoFocus
         label={`Add to ${FIELD_NAMES[field].toLowerCase()}`}
         placeholder="Today’s date goes in front"
@@ -39,7 +39,7 @@ export function LineForm({ composer, field }: LineFormProps): ReactNode {
         testID="line-save"
       />
       {composer.isAsking && (
-        <DiscardQuestion onDiscard={composer.close} onKeep={composer.keepEditing} />
+        <DiscardDialog onDiscard={composer.close} onKeep={composer.keepEditing} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 
-import { Field } from "@/components/ui/Field";
+import { TextField } from "@/components/ui/TextField";
 import { LONG_NOTES, NOTE_LIMITS, type Note } from "@/core/release/fields";
 import { fitEdit } from "@/core/release/fitEdit";
 import { FIELD_NAMES } from "@/core/release/names";
@@ -36,7 +36,7 @@ export function NoteField({ control, name, autoFocus, onNext }: NoteFieldProps):
   };
 
   return (
-    <Field
+    <TextField
       ref={ref}
       label={FIELD_NAMES[name]}
       value={value}

@@ -11,7 +11,7 @@ import { FIELD_NAMES, SHORT_NOTE_NAMES, versionAndPlatform } from "@/core/releas
 import type { Release } from "@/core/release/release";
 import { InstantPicker } from "@/domains/releases/components/InstantPicker";
 import { ToastOutlet } from "@/navigation/ToastOutlet";
-import { corner, space } from "@/theme/tokens";
+import { radius, spacing } from "@/theme/tokens";
 
 import { useLineComposer } from "../hooks/useLineComposer";
 
@@ -67,6 +67,6 @@ export function QuickChangeSheet({ release, note, onClose }: QuickChangeSheetPro
 }
 
 const styles = StyleSheet.create({
-  notes: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  note: { flexGrow: 1, borderRadius: corner.control },
+  notes: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  note: { flexGrow: 1, borderRadius: radius.control },
 });

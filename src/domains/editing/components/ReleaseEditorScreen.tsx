@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { draftFor } from "@/core/notebook/drafts";
+import { editFor } from "@/core/notebook/editing";
 import type { EditorLink } from "@/core/notebook/editorLink";
-import { DeadEndScreen } from "@/navigation/DeadEndScreen";
+import { MissingReleaseScreen } from "@/navigation/MissingReleaseScreen";
 import { newId } from "@/services/ids";
 import { getState } from "@/store/state";
 
@@ -11,8 +11,8 @@ import { EditorForm } from "./EditorForm";
 
 export function ReleaseEditorScreen(): ReactNode {
   const link = useLocalSearchParams<EditorLink>();
-  const [draft] = useState(() => draftFor(link.draft ?? newId(), link, getState()));
-  if (!draft) return <DeadEndScreen />;
+  const [draft] = useState(() => editFor(link.draft ?? newId(), link, getState()));
+  if (!draft) return <MissingReleaseScreen />;
   const focus = link.focus ?? (draft.values.label === "" ? "label" : undefined);
   return <EditorForm draft={draft} focusedNote={focus} />;
 }

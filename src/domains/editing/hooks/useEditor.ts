@@ -2,13 +2,13 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect, useRef, useState } from "react";
 import { useForm, type Control, type Resolver } from "react-hook-form";
 
-import type { Draft } from "@/core/notebook/draft";
+import type { UnsavedEdit } from "@/core/notebook/unsaved";
 import type { Note } from "@/core/release/fields";
 import { editorFormSchema } from "@/core/release/form";
 import type { ReleaseFields } from "@/core/release/release";
 import { useLeaveGuard } from "@/navigation/useLeaveGuard";
 import { useRoutes } from "@/navigation/useRoutes";
-import { discardDraft, keepDraft, saveDraft } from "@/store/editorActions";
+import { discardUnsaved, keepUnsaved, saveEdit } from "@/store/editorActions";
 import { useNotebook } from "@/store/state";
 
 const resolver = standardSchemaResolver(editorFormSchema) as Resolver<ReleaseFields>;
@@ -25,7 +25,7 @@ interface Editor {
 }
 
 /** The form, its stored draft and the ways out. */
-export function useEditor(draft: Draft): Editor {
+export function useEditor(draft: UnsavedEdit): Editor {
   const { control, handleSubmit, setFocus, subscribe } = useForm<ReleaseFields>({
     defaultValues: draft.values,
     mode: "all",
@@ -35,14 +35,14 @@ export function useEditor(draft: Draft): Editor {
   const [isAsking, setIsAsking] = useState(false);
   // State arrives a render too late for a second tap, or for a keystroke during the way out.
   const isFinished = useRef(false);
-  const hasChanges = useNotebook((state) => state.drafts.some(({ id }) => id === draft.id));
+  const hasChanges = useNotebook((state) => state.unsaved.some(({ id }) => id === draft.id));
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          if (!isFinished.current) keepDraft({ ...draft, values: { ...values } });
+          if (!isFinished.current) keepUnsaved({ ...draft, values: { ...values } });
         },
       }),
     [subscribe, draft]
@@ -62,11 +62,11 @@ export function useEditor(draft: Draft): Editor {
     isAsking,
     save: () =>
       void handleSubmit((fields) => {
-        if (!isFinished.current && saveDraft(draft, fields)) finish();
+        if (!isFinished.current && saveEdit(draft, fields)) finish();
       })(),
     cancel: back,
     discard: () => {
-      discardDraft(draft.id);
+      discardUnsaved(draft.id);
       finish();
     },
     keepEditing: () => setIsAsking(false),

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
-import { Springy } from "@/components/ui/Springy";
+import { PressableScale } from "@/components/ui/PressableScale";
 import { useRoutes } from "@/navigation/useRoutes";
 import { useNotebook } from "@/store/state";
 import { themed } from "@/theme/themed";
-import { corner } from "@/theme/tokens";
+import { radius } from "@/theme/tokens";
 
 export function AddReleaseButton(): ReactNode {
   const styles = useStyles();
@@ -15,9 +15,14 @@ export function AddReleaseButton(): ReactNode {
   const isRowSwiped = useNotebook((state) => state.swipedId !== null);
   if (isRowSwiped) return null;
   return (
-    <Springy label="Add release" onPress={openEditor} testID="add-release" style={styles.button}>
+    <PressableScale
+      label="Add release"
+      onPress={openEditor}
+      testID="add-release"
+      style={styles.button}
+    >
       <Icon name="add" color="onSolid" size="huge" />
-    </Springy>
+    </PressableScale>
   );
 }
 
@@ -29,7 +34,7 @@ const useStyles = themed((palette) =>
       alignItems: "center",
       justifyContent: "center",
       backgroundColor: palette.primary,
-      borderRadius: corner.pill,
+      borderRadius: radius.pill,
       boxShadow: `0 4px 12px ${palette.deepShadow}`,
     },
   })

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Placard } from "@/components/feedback/Placard";
+import { EmptyView } from "@/components/feedback/EmptyView";
 import { Button } from "@/components/ui/Button";
 import { useRoutes } from "@/navigation/useRoutes";
 import { clearFilters } from "@/store/reviewActions";
@@ -13,16 +13,16 @@ export function EmptyList(): ReactNode {
 
   if (hasRows) {
     return (
-      <Placard icon="search-outline" title="No releases match">
+      <EmptyView icon="search-outline" title="No releases match">
         <Button title="Clear filters" onPress={clearFilters} testID="clear-filters" />
-      </Placard>
+      </EmptyView>
     );
   }
   // A notebook that could not be read is not an empty one. Its notice says so.
   if (isLocked) return null;
   return (
-    <Placard icon="rocket-outline" title="No releases yet. Add your first release.">
+    <EmptyView icon="rocket-outline" title="No releases yet. Add your first release.">
       <Button kind="solid" icon="add" title="Add" onPress={openEditor} testID="add-first-release" />
-    </Placard>
+    </EmptyView>
   );
 }

@@ -5,15 +5,15 @@ import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { STATUSES } from "@/core/release/fields";
-import { DraftNotice } from "@/domains/editing/components/DraftNotice";
+import { UnsavedNotice } from "@/domains/editing/components/UnsavedNotice";
 import { DamageNotice } from "@/navigation/DamageNotice";
 import { SaveNotice } from "@/navigation/SaveNotice";
 import { toggleGrouping, toggleSort } from "@/store/reviewActions";
 import { useNotebook } from "@/store/state";
-import { column, corner, space } from "@/theme/tokens";
+import { centeredColumn, radius, spacing } from "@/theme/tokens";
 
 import { NoteMatchesLine } from "./NoteMatchesLine";
-import { QueryBox } from "./QueryBox";
+import { SearchField } from "./SearchField";
 import { StatusFilterChip } from "./StatusFilterChip";
 
 /** What stays above the list. It scrolls only if large text or notices would crowd out the rows. */
@@ -31,9 +31,9 @@ export function ListControls(): ReactNode {
     >
       <DamageNotice />
       <SaveNotice />
-      <DraftNotice />
+      <UnsavedNotice />
       <View style={styles.line}>
-        <QueryBox />
+        <SearchField />
         <Chip
           label={`Sorted by ${sortName}`}
           onPress={toggleSort}
@@ -69,12 +69,12 @@ export function ListControls(): ReactNode {
 const styles = StyleSheet.create({
   area: { flexGrow: 0, flexShrink: 0, maxHeight: "65%" },
   content: {
-    ...column,
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.sm,
+    ...centeredColumn,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
   },
-  line: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  toggle: { paddingHorizontal: space.sm, borderRadius: corner.card },
+  line: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  toggle: { paddingHorizontal: spacing.sm, borderRadius: radius.card },
 });

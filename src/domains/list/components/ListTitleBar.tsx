@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { useRoutes } from "@/navigation/useRoutes";
 import { selectNone } from "@/store/selectionActions";
 import { selectTally } from "@/store/selectors";
@@ -17,7 +17,7 @@ export function ListTitleBar(): ReactNode {
       title="Releases"
       subtitle={tally}
       leading={
-        <GlyphButton
+        <IconButton
           icon="settings-outline"
           label="Settings"
           onPress={openSettings}
@@ -29,7 +29,7 @@ export function ListTitleBar(): ReactNode {
           {hasRows && (
             <Button kind="plain" title="Select" onPress={selectNone} testID="select-start" />
           )}
-          <GlyphButton
+          <IconButton
             icon="share-outline"
             label="Export"
             onPress={openExport}

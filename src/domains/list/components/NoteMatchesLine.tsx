@@ -8,7 +8,7 @@ import { afterPaint } from "@/services/afterPaint";
 import { includeNotes } from "@/store/reviewActions";
 import { selectNeedle, selectNoteOnlyCount } from "@/store/selectors";
 import { getState, useNotebook } from "@/store/state";
-import { across, space, THUMB } from "@/theme/tokens";
+import { flexRow, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
 import { withCommas } from "@/utils/text";
 
 /** Offers the rows that match the search only in their long notes. */
@@ -40,5 +40,5 @@ function Offer(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { ...across, gap: space.sm, minHeight: THUMB, marginVertical: -space.xs },
+  line: { ...flexRow, gap: spacing.sm, minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.xs },
 });

@@ -13,7 +13,7 @@ import { useListPosition } from "../hooks/useListPosition";
 import { useStagedEntries } from "../hooks/useStagedEntries";
 
 import { EmptyList } from "./EmptyList";
-import { GroupHeading } from "./GroupHeading";
+import { GroupHeader } from "./GroupHeader";
 import { ReleaseRow } from "./row/ReleaseRow";
 
 /** Lets the last row scroll clear of the add button. */
@@ -45,7 +45,7 @@ export function RecycledEntries({ listRef, height }: RecycledEntriesProps): Reac
   };
   const renderItem: ListRenderItem<Entry> = ({ item }) =>
     isSection(item) ? (
-      <GroupHeading section={item} />
+      <GroupHeader section={item} />
     ) : (
       <ReleaseRow release={item} today={today} onOpen={open} />
     );
@@ -70,7 +70,7 @@ export function RecycledEntries({ listRef, height }: RecycledEntriesProps): Reac
       />
       {pinned && (
         <View style={styles.pinned}>
-          <GroupHeading section={pinned} onFold={foldPinned} />
+          <GroupHeader section={pinned} onFold={foldPinned} />
         </View>
       )}
     </>

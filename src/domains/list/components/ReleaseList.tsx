@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Entry } from "@/core/view/filter";
 import { getState } from "@/store/state";
-import { THUMB } from "@/theme/tokens";
+import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 
 import { useRowOrder } from "../hooks/useRowOrder";
 
@@ -35,7 +35,7 @@ function entryAt(list: FlashListRef<Entry> | null, y: number): Entry | undefined
   const entries = list?.props.data;
   if (!entries?.length || !list) return undefined;
   const scrolled = list.getAbsoluteLastScrollOffset();
-  const isOnPinnedHeader = getState().settings.isGrouped && y < THUMB;
+  const isOnPinnedHeader = getState().settings.isGrouped && y < MIN_TOUCH_SIZE;
   if (isOnPinnedHeader) return undefined;
 
   const { startIndex, endIndex } = list.computeVisibleIndices();

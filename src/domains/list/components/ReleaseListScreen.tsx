@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Page } from "@/navigation/Page";
+import { ScreenFrame } from "@/navigation/ScreenFrame";
 import { useNotebook } from "@/store/state";
 
 import { AddReleaseButton } from "./AddReleaseButton";
@@ -14,7 +14,7 @@ import { SelectionTitleBar } from "./selection/SelectionTitleBar";
 export function ReleaseListScreen(): ReactNode {
   const isSelecting = useNotebook((state) => state.selectedIds !== null);
   return (
-    <Page
+    <ScreenFrame
       titleBar={isSelecting ? <SelectionTitleBar /> : <ListTitleBar />}
       bottomBar={isSelecting && <BulkBar />}
       floating={!isSelecting && <AddReleaseButton />}
@@ -22,6 +22,6 @@ export function ReleaseListScreen(): ReactNode {
       <ListControls />
       <ReleaseList />
       <RowPrompts />
-    </Page>
+    </ScreenFrame>
   );
 }

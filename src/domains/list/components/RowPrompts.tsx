@@ -2,7 +2,7 @@ import { useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
 
 import { QuickChangeSheet } from "@/domains/editing/components/QuickChangeSheet";
-import { DeleteQuestion } from "@/domains/releases/components/DeleteQuestion";
+import { DeleteDialog } from "@/domains/releases/components/DeleteDialog";
 import { closeRowPrompt } from "@/store/reviewActions";
 import { findRelease, useNotebook } from "@/store/state";
 
@@ -18,6 +18,6 @@ export function RowPrompts(): ReactNode {
   return prompt.kind === "quickChange" ? (
     <QuickChangeSheet release={release} onClose={closeRowPrompt} />
   ) : (
-    <DeleteQuestion ids={[release.id]} onDeleted={closeRowPrompt} onDismiss={closeRowPrompt} />
+    <DeleteDialog ids={[release.id]} onDeleted={closeRowPrompt} onDismiss={closeRowPrompt} />
   );
 }

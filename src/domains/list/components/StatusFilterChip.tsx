@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { useRoom } from "@/components/layout/useRoom";
+import { useBreakpoint } from "@/components/layout/useBreakpoint";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -11,12 +11,12 @@ import { STATUS_LOOKS } from "@/domains/releases/components/looks";
 import { toggleStatusFilter } from "@/store/reviewActions";
 import { selectByStatus } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
-import { space } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 export function StatusFilterChip({ status }: { status: Status }): ReactNode {
   const count = useNotebook((state) => selectByStatus(state)[status].length);
   const isOn = useNotebook((state) => state.filter.statuses.has(status));
-  const room = useRoom();
+  const room = useBreakpoint();
   const { icon, tone } = STATUS_LOOKS[status];
   const color = isOn ? "primary" : "text";
   return (
@@ -41,7 +41,7 @@ export function StatusFilterChip({ status }: { status: Status }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: space.sm },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
   // At most three to a line, so that the chips keep their places as the counts change.
   third: { minWidth: "24.5%" },
 });

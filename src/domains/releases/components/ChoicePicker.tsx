@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Labelled } from "@/components/ui/Labelled";
-import { Segments, type Segment } from "@/components/ui/Segments";
+import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
 import { CHECKLIST_STATES, PRIORITIES, STATUSES, type Choices } from "@/core/release/fields";
 import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
 
@@ -26,7 +26,7 @@ export function ChoicePicker<F extends keyof Choices>({
 }: ChoicePickerProps<F>): ReactNode {
   return (
     <Labelled label={FIELD_NAMES[field]}>
-      <Segments
+      <SegmentedControl
         label={FIELD_NAMES[field]}
         segments={CHOICE_SEGMENTS[field]}
         value={value}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { corner, space, type } from "@/theme/tokens";
+import { radius, spacing, typography } from "@/theme/tokens";
 
 export function IncompleteTag(): ReactNode {
   const styles = useStyles();
@@ -12,12 +12,12 @@ export function IncompleteTag(): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     tag: {
-      ...type.caption,
-      paddingHorizontal: space.sm,
+      ...typography.caption,
+      paddingHorizontal: spacing.sm,
       paddingVertical: 3,
       color: palette.secondary,
       backgroundColor: palette.inset,
-      borderRadius: corner.pill,
+      borderRadius: radius.pill,
     },
   })
 );

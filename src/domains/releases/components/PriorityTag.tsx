@@ -4,7 +4,7 @@ import { StyleSheet, Text } from "react-native";
 import { PRIORITIES, type Priority } from "@/core/release/fields";
 import { VALUE_NAMES } from "@/core/release/names";
 import { stylesFor, themed } from "@/theme/themed";
-import { corner, space, type } from "@/theme/tokens";
+import { radius, spacing, typography } from "@/theme/tokens";
 
 export function PriorityTag({ priority }: { priority: Priority }): ReactNode {
   const styles = useStyles();
@@ -14,13 +14,13 @@ export function PriorityTag({ priority }: { priority: Priority }): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create(
     stylesFor(PRIORITIES, (priority) => ({
-      ...type.overline,
-      paddingHorizontal: space.sm,
+      ...typography.overline,
+      paddingHorizontal: spacing.sm,
       paddingVertical: 2,
       color: priority === "critical" ? palette.onSolid : palette[priority],
       backgroundColor: priority === "critical" ? palette.critical : "transparent",
       borderColor: palette[priority],
-      borderRadius: corner.pill,
+      borderRadius: radius.pill,
       borderWidth: 1,
     }))
   )

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { STATUSES, type Status } from "@/core/release/fields";
 import { VALUE_NAMES } from "@/core/release/names";
 import { stylesFor, themed } from "@/theme/themed";
-import { across, corner, space, type } from "@/theme/tokens";
+import { flexRow, radius, spacing, typography } from "@/theme/tokens";
 
 import { STATUS_LOOKS } from "./looks";
 
@@ -30,18 +30,18 @@ export function StatusPill({ status, opens }: StatusPillProps): ReactNode {
 const useStyles = themed((palette) => ({
   pills: StyleSheet.create(
     stylesFor(STATUSES, (status) => ({
-      ...across,
-      gap: space.xs,
+      ...flexRow,
+      gap: spacing.xs,
       maxWidth: "100%",
-      paddingHorizontal: space.sm,
+      paddingHorizontal: spacing.sm,
       paddingVertical: 5,
       backgroundColor: palette[`${STATUS_LOOKS[status].tone}Fill`],
-      borderRadius: corner.pill,
+      borderRadius: radius.pill,
     }))
   ),
   names: StyleSheet.create(
     stylesFor(STATUSES, (status) => ({
-      ...type.overline,
+      ...typography.overline,
       flexShrink: 1,
       letterSpacing: 0,
       color: palette[STATUS_LOOKS[status].tone],

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 
-import { Placard } from "@/components/feedback/Placard";
+import { EmptyView } from "@/components/feedback/EmptyView";
 import { BottomBar } from "@/components/layout/BottomBar";
 import { ButtonRow } from "@/components/layout/ButtonRow";
 import { ScrollingColumn } from "@/components/layout/ScrollingColumn";
 import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
 import { Labelled } from "@/components/ui/Labelled";
-import { Segments } from "@/components/ui/Segments";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { inSectionOrder } from "@/core/view/sections";
-import { Page } from "@/navigation/Page";
+import { ScreenFrame } from "@/navigation/ScreenFrame";
 import { useRoutes } from "@/navigation/useRoutes";
 import { copyCsv, shareCsv } from "@/store/exportActions";
 import { selectIsFiltered, selectNarrowed, selectOrdered } from "@/store/selectors";
@@ -34,7 +34,7 @@ export function CsvExportScreen(): ReactNode {
   const isEmpty = rows.length === 0;
 
   return (
-    <Page
+    <ScreenFrame
       isBelowStatusBar={Platform.OS === "ios"}
       titleBar={
         <TitleBar
@@ -68,7 +68,7 @@ export function CsvExportScreen(): ReactNode {
     >
       <ScrollingColumn>
         <Labelled label="Scope">
-          <Segments
+          <SegmentedControl
             label="Scope"
             segments={SCOPES}
             value={scope}
@@ -77,11 +77,11 @@ export function CsvExportScreen(): ReactNode {
           />
         </Labelled>
         {isEmpty ? (
-          <Placard icon="document-outline" title="Nothing to export" />
+          <EmptyView icon="document-outline" title="Nothing to export" />
         ) : (
           <CsvPreview rows={rows} />
         )}
       </ScrollingColumn>
-    </Page>
+    </ScreenFrame>
   );
 }

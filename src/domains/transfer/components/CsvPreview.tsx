@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { csvRecords } from "@/core/csv/write";
 import type { Release } from "@/core/release/release";
 import { useNotebook } from "@/store/state";
-import { space } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 import { counted, singleLine } from "@/utils/text";
 
 /** The row count and the first three records, header included. */
@@ -33,6 +33,6 @@ export function CsvPreview({ rows }: { rows: readonly Release[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  records: { gap: space.md },
+  records: { gap: spacing.md },
   record: { fontFamily: Platform.OS === "ios" ? "Menlo" : "monospace", writingDirection: "ltr" },
 });

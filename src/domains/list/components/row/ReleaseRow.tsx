@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
-import { notePress } from "@/components/ui/DoubleTapGuard";
+import { recordPress } from "@/components/ui/DoubleTapGuard";
 import type { Release } from "@/core/release/release";
 import { toggleSelected } from "@/store/selectionActions";
 import { selectHighlight } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
-import { column, space } from "@/theme/tokens";
+import { centeredColumn, spacing } from "@/theme/tokens";
 
 import { RowCard } from "./RowCard";
 import { SwipeLayer } from "./SwipeLayer";
@@ -35,7 +35,7 @@ export const ReleaseRow = memo(function ReleaseRow({
       accessible={false}
       tabIndex={-1}
       onPress={(event) => {
-        notePress(event);
+        recordPress(event);
         // Letting go of a swipe is a click, to a mouse.
         if (!isSwiped) press();
       }}
@@ -55,9 +55,9 @@ export const ReleaseRow = memo(function ReleaseRow({
 
 const styles = StyleSheet.create({
   row: {
-    ...column,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    ...centeredColumn,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     overflow: "hidden",
     userSelect: "none",
     // Browsers would otherwise keep a sideways drag for themselves.

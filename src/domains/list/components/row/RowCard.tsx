@@ -14,7 +14,7 @@ import { PriorityTag } from "@/domains/releases/components/PriorityTag";
 import { StatusPill } from "@/domains/releases/components/StatusPill";
 import { openRowPrompt } from "@/store/reviewActions";
 import { themed } from "@/theme/themed";
-import { across, cardSurface, corner, space, THUMB, type } from "@/theme/tokens";
+import { flexRow, cardSurface, radius, spacing, MIN_TOUCH_SIZE, typography } from "@/theme/tokens";
 
 import { highlighted } from "./highlighted";
 import { rowAccess } from "./rowAccess";
@@ -100,36 +100,36 @@ export function RowCard({
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    card: { ...cardSurface(palette), paddingHorizontal: space.lg, paddingVertical: space.md },
+    card: { ...cardSurface(palette), paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     selected: { backgroundColor: palette.focusFill, borderColor: palette.primary },
     hidden: { opacity: 0 },
-    line: { ...across, flexWrap: "wrap", gap: space.sm },
+    line: { ...flexRow, flexWrap: "wrap", gap: spacing.sm },
     // Under large text the badge takes a line of its own.
     title: { flexGrow: 1, flexBasis: "36%", paddingVertical: 2 },
-    label: { ...type.strong, color: palette.text, textAlign: "left" },
+    label: { ...typography.strong, color: palette.text, textAlign: "left" },
     // A thumb's height, without making the line any taller than the pill.
     badge: {
       justifyContent: "center",
-      minHeight: THUMB,
+      minHeight: MIN_TOUCH_SIZE,
       maxWidth: "100%",
       marginVertical: -9,
       zIndex: 1,
     },
-    version: { ...type.small, color: palette.secondary },
+    version: { ...typography.small, color: palette.secondary },
     preview: {
-      ...type.small,
-      marginTop: space.sm,
+      ...typography.small,
+      marginTop: spacing.sm,
       color: palette.secondary,
       backgroundColor: palette.inset,
       // A border, because browsers show a third line through padding.
       borderColor: palette.inset,
-      borderRadius: corner.control,
+      borderRadius: radius.control,
       borderWidth: 6,
-      paddingHorizontal: space.xs,
+      paddingHorizontal: spacing.xs,
     },
-    foot: { ...across, flexWrap: "wrap", gap: space.sm, marginTop: space.sm },
-    checklist: { ...type.caption, marginLeft: -space.xs, color: palette.secondary },
-    time: { ...type.caption, marginLeft: "auto", color: palette.secondary },
+    foot: { ...flexRow, flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
+    checklist: { ...typography.caption, marginLeft: -spacing.xs, color: palette.secondary },
+    time: { ...typography.caption, marginLeft: "auto", color: palette.secondary },
     match: { color: palette.text, backgroundColor: palette.highlight },
   })
 );

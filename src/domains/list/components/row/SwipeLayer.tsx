@@ -11,7 +11,7 @@ import { statusAfter } from "@/core/release/rules";
 import { STATUS_LOOKS } from "@/domains/releases/components/looks";
 import { openRowPrompt, setSwipedRow } from "@/store/reviewActions";
 import { themed, usePalette } from "@/theme/themed";
-import { corner, space } from "@/theme/tokens";
+import { radius, spacing } from "@/theme/tokens";
 
 import { DELETE_WIDTH, SwipeOffset } from "./SwipeArea";
 
@@ -66,13 +66,13 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     layer: {
       position: "absolute",
-      top: space.xs,
-      bottom: space.xs,
-      left: space.lg,
-      right: space.lg,
+      top: spacing.xs,
+      bottom: spacing.xs,
+      left: spacing.lg,
+      right: spacing.lg,
       flexDirection: "row",
     },
-    side: { flex: 1, margin: 1, borderRadius: corner.card },
+    side: { flex: 1, margin: 1, borderRadius: radius.card },
     deleteSide: { alignItems: "flex-end", backgroundColor: palette.dangerSolid },
     action: { flex: 1, width: DELETE_WIDTH, alignItems: "center", justifyContent: "center" },
     name: { textAlign: "center" },

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text, type TextStyle } from "react-native";
 
-import { findSpans } from "@/core/view/fold";
+import { findSpans } from "@/core/view/normalize";
 
 /** `text` for a Text's children, with each match of `needle` in `style`. */
 export function highlighted(text: string, needle: string, style: TextStyle): ReactNode {

@@ -7,12 +7,12 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { ChoicePicker } from "@/domains/releases/components/ChoicePicker";
-import { DeleteQuestion } from "@/domains/releases/components/DeleteQuestion";
+import { DeleteDialog } from "@/domains/releases/components/DeleteDialog";
 import { setChoice } from "@/store/releaseActions";
 import { endSelection } from "@/store/selectionActions";
 import { selectSelected } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
-import { THUMB } from "@/theme/tokens";
+import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 import { counted } from "@/utils/text";
 
 const ACTIONS = [
@@ -65,7 +65,7 @@ export function BulkBar(): ReactNode {
         ))}
       </View>
       {prompt === "delete" ? (
-        <DeleteQuestion ids={ids} onDeleted={endSelection} onDismiss={closePrompt} />
+        <DeleteDialog ids={ids} onDeleted={endSelection} onDismiss={closePrompt} />
       ) : (
         prompt && (
           <Sheet title={`Change ${counted(ids.length, "release")}`} onClose={closePrompt}>
@@ -86,5 +86,5 @@ export function BulkBar(): ReactNode {
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap" },
   disabled: { opacity: 0.4 },
-  action: { flexGrow: 1, alignItems: "center", minWidth: "30%", minHeight: THUMB },
+  action: { flexGrow: 1, alignItems: "center", minWidth: "30%", minHeight: MIN_TOUCH_SIZE },
 });

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { Tone } from "@/theme/palette";
 import { themed, usePalette } from "@/theme/themed";
-import { across, corner, space, THUMB } from "@/theme/tokens";
+import { flexRow, radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
 
-import { useRoom } from "../layout/useRoom";
+import { useBreakpoint } from "../layout/useBreakpoint";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -18,7 +18,7 @@ export interface Segment<Value> {
   tone?: Tone;
 }
 
-interface SegmentsProps<Value> {
+interface SegmentedControlProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value | undefined;
@@ -28,16 +28,16 @@ interface SegmentsProps<Value> {
 }
 
 /** Picks one of a few values with one tap. The segments wrap where they do not fit. */
-export function Segments<Value extends string>({
+export function SegmentedControl<Value extends string>({
   label,
   segments,
   value,
   onPick,
   testIDPrefix,
-}: SegmentsProps<Value>): ReactNode {
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const room = useRoom();
+  const room = useBreakpoint();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(({ value: own, name, icon, tone }) => {
@@ -76,18 +76,18 @@ const useStyles = themed((palette) =>
       flexWrap: "wrap",
       padding: 2,
       backgroundColor: palette.inset,
-      borderRadius: corner.control + 2,
+      borderRadius: radius.control + 2,
     },
     segment: {
-      ...across,
+      ...flexRow,
       flexGrow: 1,
       justifyContent: "center",
-      gap: space.xs,
-      minHeight: THUMB,
+      gap: spacing.xs,
+      minHeight: MIN_TOUCH_SIZE,
       maxWidth: "100%",
-      paddingHorizontal: space.xs,
+      paddingHorizontal: spacing.xs,
       borderColor: "transparent",
-      borderRadius: corner.control,
+      borderRadius: radius.control,
       borderWidth: 1.5,
     },
     // Five segments break as three and two, never four and one.

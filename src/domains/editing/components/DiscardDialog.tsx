@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
-import { Question } from "@/components/feedback/Question";
+import { ConfirmDialog } from "@/components/feedback/ConfirmDialog";
 
-interface DiscardQuestionProps {
+interface DiscardDialogProps {
   onDiscard: () => void;
   onKeep: () => void;
 }
 
-export function DiscardQuestion({ onDiscard, onKeep }: DiscardQuestionProps): ReactNode {
+export function DiscardDialog({ onDiscard, onKeep }: DiscardDialogProps): ReactNode {
   return (
-    <Question
+    <ConfirmDialog
       title="Discard changes?"
       detail="What you changed here has not been saved."
       acceptTitle="Discard"

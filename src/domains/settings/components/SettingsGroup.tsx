@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { themed } from "@/theme/themed";
-import { space } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
-interface PreferenceGroupProps {
+interface SettingsGroupProps {
   title: string;
   children: ReactNode;
 }
 
 /** A heading over a card, with a rule between its lines. */
-export function PreferenceGroup({ title, children }: PreferenceGroupProps): ReactNode {
+export function SettingsGroup({ title, children }: SettingsGroupProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.group}>
@@ -30,8 +30,8 @@ export function PreferenceGroup({ title, children }: PreferenceGroupProps): Reac
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    group: { gap: space.sm },
-    title: { marginLeft: space.xs },
+    group: { gap: spacing.sm },
+    title: { marginLeft: spacing.xs },
     card: { gap: 0, padding: 0 },
     ruled: { borderTopWidth: 1, borderColor: palette.divider },
   })

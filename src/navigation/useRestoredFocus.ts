@@ -2,6 +2,6 @@ import type { Ref } from "react";
 import type { View } from "react-native";
 
 /** On phones the native stack hides covered screens and moves the focus. */
-export function useKeptFocus(_isFocused: boolean): Ref<View> {
+export function useRestoredFocus(_isFocused: boolean): Ref<View> {
   return null;
 }

@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { releaseFieldsSchema } from "@/core/release/release";
 
 /** The unsaved text of one editor. */
-const draftSchema = z.object({
+const editSchema = z.object({
   /** Also the id of the release, if the draft becomes a new one. */
   id: z.string(),
   /** The release that is being edited, or null for a new one. */
@@ -12,10 +12,8 @@ const draftSchema = z.object({
   values: releaseFieldsSchema,
 });
 
-export type Draft = Readonly<z.output<typeof draftSchema>>;
+export type UnsavedEdit = Readonly<z.output<typeof editSchema>>;
 
-export function readDrafts(value: unknown): Draft[] {
-  return Array.isArray(value)
-    ? value.flatMap((item) => draftSchema.safeParse(item).data ?? [])
-    : [];
+export function readUnsaved(value: unknown): UnsavedEdit[] {
+  return Array.isArray(value) ? value.flatMap((item) => editSchema.safeParse(item).data ?? []) : [];
 }

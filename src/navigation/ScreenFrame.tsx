@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DoubleTapGuard } from "@/components/ui/DoubleTapGuard";
 import { themed } from "@/theme/themed";
-import { column, space } from "@/theme/tokens";
+import { centeredColumn, spacing } from "@/theme/tokens";
 
 import { ToastOutlet } from "./ToastOutlet";
-import { useKeptFocus } from "./useKeptFocus";
+import { useRestoredFocus } from "./useRestoredFocus";
 
-interface PageProps {
+interface ScreenFrameProps {
   titleBar: ReactNode;
   bottomBar?: ReactNode;
   /** Floats in the bottom corner, under any toast. */
@@ -21,17 +21,17 @@ interface PageProps {
 }
 
 /** The frame of every screen: safe areas, bars and the place for a toast. */
-export function Page({
+export function ScreenFrame({
   titleBar,
   bottomBar,
   floating,
   isBelowStatusBar,
   children,
-}: PageProps): ReactNode {
+}: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const page = useKeptFocus(isFocused);
+  const page = useRestoredFocus(isFocused);
   const edges = {
     paddingTop: isBelowStatusBar ? 0 : top,
     paddingBottom: bottomBar ? bottom : 0,
@@ -57,13 +57,13 @@ export function Page({
 const useStyles = themed((palette) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: palette.card },
-    body: { flex: 1, backgroundColor: palette.page },
+    body: { flex: 1, backgroundColor: palette.background },
     foot: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
     floating: {
-      ...column,
+      ...centeredColumn,
       alignItems: "flex-end",
-      paddingBottom: space.lg,
-      paddingRight: space.lg,
+      paddingBottom: spacing.lg,
+      paddingRight: spacing.lg,
       pointerEvents: "box-none",
     },
   })

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { cardSurface, space } from "@/theme/tokens";
+import { cardSurface, spacing } from "@/theme/tokens";
 
 import { ButtonRow } from "../layout/ButtonRow";
 import { Button } from "../ui/Button";
@@ -10,7 +10,7 @@ import { Text } from "../ui/Text";
 
 import { Overlay } from "./Overlay";
 
-interface QuestionProps {
+interface ConfirmDialogProps {
   title: string;
   detail: string;
   acceptTitle: string;
@@ -22,7 +22,7 @@ interface QuestionProps {
 }
 
 /** A dialog that asks before something is destroyed. */
-export function Question({
+export function ConfirmDialog({
   title,
   detail,
   acceptTitle,
@@ -31,7 +31,7 @@ export function Question({
   onAccept,
   onDismiss,
   children,
-}: QuestionProps): ReactNode {
+}: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
   return (
     <Overlay label={title} place="center" onClose={onDismiss}>
@@ -67,8 +67,8 @@ const useStyles = themed((palette) =>
       flexShrink: 1,
       width: "92%",
       maxWidth: 400,
-      marginVertical: space.lg,
+      marginVertical: spacing.lg,
     },
-    content: { gap: space.lg, padding: space.xl },
+    content: { gap: spacing.lg, padding: spacing.xl },
   })
 );

@@ -1,19 +1,19 @@
 import { useState, type ReactNode } from "react";
 import { Animated, type StyleProp, type ViewStyle } from "react-native";
 
-import { DRIVER, prefersStillness } from "./motion";
+import { DRIVER, prefersReducedMotion } from "./motion";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-interface SpringyProps extends TouchableProps {
+interface PressableScaleProps extends TouchableProps {
   /** Places the control in its parent. `style` draws it. */
   placement?: StyleProp<ViewStyle>;
 }
 
 /** A control that gives a little under the finger. */
-export function Springy({ placement, ...rest }: SpringyProps): ReactNode {
+export function PressableScale({ placement, ...rest }: PressableScaleProps): ReactNode {
   const [scale] = useState(() => new Animated.Value(1));
   const springTo = (toValue: number): void => {
-    if (prefersStillness()) return;
+    if (prefersReducedMotion()) return;
     Animated.spring(scale, { toValue, speed: 40, ...DRIVER }).start();
   };
   return (

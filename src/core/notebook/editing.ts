@@ -2,13 +2,13 @@ import { editorFormSchema } from "@/core/release/form";
 import { releaseFieldsSchema, type Release } from "@/core/release/release";
 import { blankFields, duplicateFields, nextReleaseFields, sameFields } from "@/core/release/rules";
 
-import type { Draft } from "./draft";
 import type { EditorLink } from "./editorLink";
 import type { Notebook } from "./notebook";
+import type { UnsavedEdit } from "./unsaved";
 
 /** What the editor opens with, or null if the link names a release that does not exist. */
-export function draftFor(id: string, link: EditorLink, notebook: Notebook): Draft | null {
-  const kept = notebook.drafts.find((draft) => draft.id === id);
+export function editFor(id: string, link: EditorLink, notebook: Notebook): UnsavedEdit | null {
+  const kept = notebook.unsaved.find((draft) => draft.id === id);
   if (kept) return kept;
 
   const { defaultStatus } = notebook.settings;
@@ -22,7 +22,7 @@ export function draftFor(id: string, link: EditorLink, notebook: Notebook): Draf
 }
 
 /** True when the app ended between writing the release and removing its draft. */
-export function isAlreadySaved(draft: Draft, releases: readonly Release[]): boolean {
+export function isAlreadySaved(draft: UnsavedEdit, releases: readonly Release[]): boolean {
   const release = releases.find(({ id }) => id === draft.releaseId || id === draft.id);
   const fields = editorFormSchema.safeParse(draft.values).data;
   return !!release && !!fields && sameFields(fields, release);

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
-import { Emblem } from "../ui/Emblem";
 import type { IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 
-interface PlacardProps {
+interface EmptyViewProps {
   icon: IconName;
   title: string;
   detail?: string;
@@ -16,10 +16,10 @@ interface PlacardProps {
 }
 
 /** Stands where there is nothing to show. */
-export function Placard({ icon, title, detail, children }: PlacardProps): ReactNode {
+export function EmptyView({ icon, title, detail, children }: EmptyViewProps): ReactNode {
   return (
-    <View style={styles.placard}>
-      <Emblem icon={icon} isLarge />
+    <View style={styles.empty}>
+      <IconTile icon={icon} isLarge />
       <Text variant="heading" style={styles.words}>
         {title}
       </Text>
@@ -34,6 +34,6 @@ export function Placard({ icon, title, detail, children }: PlacardProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  placard: { alignItems: "center", gap: space.lg, padding: space.xl, paddingTop: 2 * space.xl },
+  empty: { alignItems: "center", gap: spacing.lg, padding: spacing.xl, paddingTop: 2 * spacing.xl },
   words: { maxWidth: 400, textAlign: "center" },
 });

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, type Ref } from "react";
 
 /** Hides a covered page without losing its layout, and gives it back its focus on return. */
-export function useKeptFocus(isFocused: boolean): Ref<HTMLElement> {
+export function useRestoredFocus(isFocused: boolean): Ref<HTMLElement> {
   const pageRef = useRef<HTMLElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 

@@ -1,22 +1,22 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { useRoom } from "@/components/layout/useRoom";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { useBreakpoint } from "@/components/layout/useBreakpoint";
 import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { setQuery } from "@/store/reviewActions";
 import { useNotebook } from "@/store/state";
 import { themed, usePalette } from "@/theme/themed";
-import { across, corner, space, THUMB, type } from "@/theme/tokens";
+import { flexRow, radius, spacing, MIN_TOUCH_SIZE, typography } from "@/theme/tokens";
 
 import { usePreparedSearch } from "../hooks/usePreparedSearch";
 
-export function QueryBox(): ReactNode {
+export function SearchField(): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const query = useNotebook((state) => state.filter.query);
   const [isFocused, setIsFocused] = useState(false);
-  const isNarrow = useRoom() === "narrow";
+  const isNarrow = useBreakpoint() === "narrow";
   usePreparedSearch(isFocused);
 
   return (
@@ -38,7 +38,7 @@ export function QueryBox(): ReactNode {
         style={styles.input}
       />
       {query !== "" && (
-        <GlyphButton
+        <IconButton
           icon="close"
           label="Clear search"
           color="secondary"
@@ -52,23 +52,23 @@ export function QueryBox(): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     box: {
-      ...across,
+      ...flexRow,
       flexGrow: 1,
       flexBasis: 112,
-      paddingLeft: space.sm,
+      paddingLeft: spacing.sm,
       backgroundColor: palette.card,
       borderColor: palette.divider,
-      borderRadius: corner.card,
+      borderRadius: radius.card,
       borderWidth: 1,
     },
     focused: { backgroundColor: palette.focusFill, borderColor: palette.primary },
     input: {
       flex: 1,
       minWidth: 0,
-      minHeight: THUMB,
+      minHeight: MIN_TOUCH_SIZE,
       padding: 0,
-      paddingLeft: space.xs,
-      fontSize: type.body.fontSize,
+      paddingLeft: spacing.xs,
+      fontSize: typography.body.fontSize,
       color: palette.text,
       // The box shows the focus.
       outlineStyle: "solid",

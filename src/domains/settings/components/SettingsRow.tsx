@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Emblem } from "@/components/ui/Emblem";
 import type { IconName } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import { space } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
-interface PreferenceLineProps {
+interface SettingsRowProps {
   icon: IconName;
   title: string;
   detail?: string;
@@ -15,17 +15,17 @@ interface PreferenceLineProps {
   children?: ReactNode;
 }
 
-export function PreferenceLine({
+export function SettingsRow({
   icon,
   title,
   detail,
   isDestructive,
   children,
-}: PreferenceLineProps): ReactNode {
+}: SettingsRowProps): ReactNode {
   return (
     <View style={styles.line}>
       <View style={styles.head}>
-        <Emblem icon={icon} tone={isDestructive ? "danger" : "info"} />
+        <IconTile icon={icon} tone={isDestructive ? "danger" : "info"} />
         <View style={styles.words}>
           <Text variant="strong" color={isDestructive ? "dangerText" : "text"}>
             {title}
@@ -43,7 +43,7 @@ export function PreferenceLine({
 }
 
 const styles = StyleSheet.create({
-  line: { gap: space.md, padding: space.lg },
-  head: { flexDirection: "row", gap: space.md },
+  line: { gap: spacing.md, padding: spacing.lg },
+  head: { flexDirection: "row", gap: spacing.md },
   words: { flex: 1, justifyContent: "center", marginTop: -2 },
 });

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 
 import { awkwardText, check } from "@testing/arbitraries";
 
-import { findSpans, fold } from "./fold";
+import { findSpans, normalize } from "./normalize";
 
 test.each([
   ["Café", "cafe"],
@@ -15,7 +15,7 @@ test.each([
   ["تَحْدِيث ٢", "تحديث 2"],
   ["it’s", "it's"],
 ])("%s is found by %s", (text, query) => {
-  expect(fold(query)).toBe(fold(text));
+  expect(normalize(query)).toBe(normalize(text));
 });
 
 test.each([
@@ -23,23 +23,23 @@ test.each([
   ["が", "か"],
   ["달빛", "다"],
 ])("%s is not found by %s", (text, query) => {
-  expect(fold(text)).not.toContain(fold(query));
+  expect(normalize(text)).not.toContain(normalize(query));
 });
 
 test("case and Unicode form never matter", () => {
   check(fc.string({ unit: "grapheme" }), awkwardText, (any, awkward) => {
-    expect(fold(any.normalize("NFD"))).toBe(fold(any.normalize("NFC")));
-    expect(fold(awkward.toUpperCase())).toBe(fold(awkward.toLowerCase()));
+    expect(normalize(any.normalize("NFD"))).toBe(normalize(any.normalize("NFC")));
+    expect(normalize(awkward.toUpperCase())).toBe(normalize(awkward.toLowerCase()));
   });
 });
 
 test("spans are in order, hold whole characters, and exist just when the text matches", () => {
   check(awkwardText, awkwardText, awkwardText, (before, middle, after) => {
-    const [text, needle] = [before + middle + after, fold(middle)];
+    const [text, needle] = [before + middle + after, normalize(middle)];
     const spans = findSpans(text, needle);
     expect(spans.length > 0).toBe(needle !== "");
     expect(spans.flat()).toEqual(spans.flat().sort((a, b) => a - b));
     for (const span of spans) expect(text.slice(...span).isWellFormed()).toBe(true);
-    if (spans[0]) expect(fold(text.slice(...spans[0]))).toContain(needle);
+    if (spans[0]) expect(normalize(text.slice(...spans[0]))).toContain(needle);
   });
 });

@@ -14,7 +14,7 @@ import { useLaunch } from "./useLaunch";
 const PUSHED = Platform.OS === "web" ? "transparentModal" : "card";
 const MODAL = Platform.OS === "web" ? "transparentModal" : "modal";
 
-export function NotebookStack(): ReactNode {
+export function RootNavigator(): ReactNode {
   const isReady = useLaunch();
   return (
     <GestureHandlerRootView>
@@ -39,5 +39,5 @@ function Routes(): ReactNode {
 }
 
 const useStyles = themed((palette) =>
-  StyleSheet.create({ page: { backgroundColor: palette.page } })
+  StyleSheet.create({ page: { backgroundColor: palette.background } })
 );

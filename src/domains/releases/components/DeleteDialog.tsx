@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
 
-import { Question } from "@/components/feedback/Question";
+import { ConfirmDialog } from "@/components/feedback/ConfirmDialog";
 import { fullName } from "@/core/release/names";
 import { deleteReleases } from "@/store/releaseActions";
 import { findRelease, useNotebook } from "@/store/state";
 import { counted } from "@/utils/text";
 
-interface DeleteQuestionProps {
+interface DeleteDialogProps {
   ids: readonly string[];
   onDeleted: () => void;
   onDismiss: () => void;
 }
 
-export function DeleteQuestion({ ids, onDeleted, onDismiss }: DeleteQuestionProps): ReactNode {
+export function DeleteDialog({ ids, onDeleted, onDismiss }: DeleteDialogProps): ReactNode {
   const only = useNotebook((state) => (ids.length === 1 ? findRelease(state, ids[0]) : undefined));
   return (
-    <Question
+    <ConfirmDialog
       title={`Delete ${counted(ids.length, "release")}?`}
       detail={`${only ? `${fullName(only)}\n` : ""}You will have five seconds to undo this.`}
       acceptTitle="Delete"

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 
 import { Notice } from "@/components/feedback/Notice";
 import { useRoutes } from "@/navigation/useRoutes";
-import { discardDraft } from "@/store/editorActions";
+import { discardUnsaved } from "@/store/editorActions";
 import { useNotebook } from "@/store/state";
 
 /** Offers back the text of an editor that was open when the app ended. */
-export function DraftNotice(): ReactNode {
-  const draft = useNotebook(({ drafts, recoveredDraftIds }) =>
-    drafts.find(({ id }) => recoveredDraftIds.includes(id))
+export function UnsavedNotice(): ReactNode {
+  const draft = useNotebook(({ unsaved, recoveredDraftIds }) =>
+    unsaved.find(({ id }) => recoveredDraftIds.includes(id))
   );
   const { openEditor } = useRoutes();
   if (!draft) return null;
@@ -21,7 +21,7 @@ export function DraftNotice(): ReactNode {
       detail={`The app closed while you were editing ${label ? `“${label}”` : "a release"}.`}
       actions={[
         { title: "Resume", onPress: () => openEditor({ draft: draft.id }), testID: "draft-resume" },
-        { title: "Discard", onPress: () => discardDraft(draft.id), testID: "draft-discard" },
+        { title: "Discard", onPress: () => discardUnsaved(draft.id), testID: "draft-discard" },
       ]}
     />
   );

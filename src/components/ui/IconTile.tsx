@@ -3,18 +3,18 @@ import { StyleSheet, View } from "react-native";
 
 import type { Tone } from "@/theme/palette";
 import { usePalette } from "@/theme/themed";
-import { corner } from "@/theme/tokens";
+import { radius } from "@/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
 
-interface EmblemProps {
+interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   isLarge?: boolean;
 }
 
 /** An icon on a tinted ground. */
-export function Emblem({ icon, tone = "info", isLarge }: EmblemProps): ReactNode {
+export function IconTile({ icon, tone = "info", isLarge }: IconTileProps): ReactNode {
   const backgroundColor = usePalette()[`${tone}Fill`];
   return (
     <View style={[styles.ground, isLarge && styles.large, { backgroundColor }]}>
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     height: 36,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: corner.control,
+    borderRadius: radius.control,
   },
-  large: { width: 72, height: 72, borderRadius: corner.pill },
+  large: { width: 72, height: 72, borderRadius: radius.pill },
 });

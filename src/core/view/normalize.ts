@@ -28,7 +28,7 @@ const KATAKANA_TO_HIRAGANA = 0x60;
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** The form in which text is compared: without case, accents or differences of width. */
-export function fold(text: string): string {
+export function normalize(text: string): string {
   if (!NON_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKD")
@@ -42,13 +42,13 @@ export function fold(text: string): string {
 
 // A character with the marks that compose with it, so that it folds alone as it does in its word.
 const CLUSTER = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
-const foldedClusters = new Map<string, string>();
+const normalizedClusters = new Map<string, string>();
 
 type Span = readonly [start: number, end: number];
 
-/** Where the folded `needle` occurs in `text`, in the offsets of `text` itself. */
+/** Where the normalized `needle` occurs in `text`, in the offsets of `text` itself. */
 export function findSpans(text: string, needle: string): Span[] {
-  const haystack = needle && fold(text);
+  const haystack = needle && normalize(text);
   let found = needle ? haystack.indexOf(needle) : -1;
   if (found < 0) return [];
 
@@ -63,11 +63,11 @@ export function findSpans(text: string, needle: string): Span[] {
   return spans;
 }
 
-/** For each unit of the folded text, the part of `text` that it came from. */
+/** For each unit of the normalized text, the part of `text` that it came from. */
 function sourceSpans(text: string): Span[] {
   return [...text.matchAll(CLUSTER)].flatMap(({ 0: cluster, index }) => {
-    const folded = foldedClusters.get(cluster) ?? fold(cluster);
-    foldedClusters.set(cluster, folded);
-    return Array<Span>(folded.length).fill([index, index + cluster.length]);
+    const normalized = normalizedClusters.get(cluster) ?? normalize(cluster);
+    normalizedClusters.set(cluster, normalized);
+    return Array<Span>(normalized.length).fill([index, index + cluster.length]);
   });
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ColorRole } from "@/theme/palette";
-import { THUMB } from "@/theme/tokens";
+import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
-interface GlyphButtonProps {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   color?: ColorRole;
@@ -15,7 +15,7 @@ interface GlyphButtonProps {
   testID?: string;
 }
 
-export function GlyphButton({ icon, color = "text", ...rest }: GlyphButtonProps): ReactNode {
+export function IconButton({ icon, color = "text", ...rest }: IconButtonProps): ReactNode {
   return (
     <Touchable {...rest} style={styles.button}>
       <Icon name={icon} color={color} size="large" />
@@ -24,5 +24,10 @@ export function GlyphButton({ icon, color = "text", ...rest }: GlyphButtonProps)
 }
 
 const styles = StyleSheet.create({
-  button: { width: THUMB, height: THUMB, alignItems: "center", justifyContent: "center" },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -2,14 +2,14 @@ import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { themed, usePalette } from "@/theme/themed";
-import { corner, space, THUMB, type } from "@/theme/tokens";
+import { radius, spacing, MIN_TOUCH_SIZE, typography } from "@/theme/tokens";
 
 import { Announcement } from "../feedback/Announcement";
 
 import { Labelled } from "./Labelled";
 import { Text } from "./Text";
 
-interface FieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   label: string;
   /** Shown while the field has the focus. */
   counter?: string;
@@ -19,7 +19,14 @@ interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, counter, error, remark, onBlur, ...input }: FieldProps): ReactNode {
+export function TextField({
+  label,
+  counter,
+  error,
+  remark,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
@@ -58,17 +65,21 @@ export function Field({ label, counter, error, remark, onBlur, ...input }: Field
 const useStyles = themed((palette) =>
   StyleSheet.create({
     input: {
-      minHeight: THUMB + space.xs,
-      padding: space.md,
-      fontSize: type.body.fontSize,
+      minHeight: MIN_TOUCH_SIZE + spacing.xs,
+      padding: spacing.md,
+      fontSize: typography.body.fontSize,
       color: palette.text,
       backgroundColor: palette.card,
       borderColor: palette.fieldBorder,
-      borderRadius: corner.control,
+      borderRadius: radius.control,
       borderWidth: 1,
       outlineColor: palette.primary,
     },
-    multiline: { minHeight: 2 * THUMB, lineHeight: type.body.lineHeight, textAlignVertical: "top" },
+    multiline: {
+      minHeight: 2 * MIN_TOUCH_SIZE,
+      lineHeight: typography.body.lineHeight,
+      textAlignVertical: "top",
+    },
     focused: {
       backgroundColor: palette.focusFill,
       borderColor: palette.primary,

@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from "react";
 
-import { Question } from "@/components/feedback/Question";
-import { Field } from "@/components/ui/Field";
+import { ConfirmDialog } from "@/components/feedback/ConfirmDialog";
+import { TextField } from "@/components/ui/TextField";
 import { deleteEverything } from "@/store/releaseActions";
 import { useNotebook } from "@/store/state";
 import { counted } from "@/utils/text";
 
-export function DeleteAllQuestion({ onClose }: { onClose: () => void }): ReactNode {
+export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
   const count = useNotebook((state) => state.releases.length);
   const [typed, setTyped] = useState("");
   // An East Asian keyboard may type the word in full-width letters.
   const word = typed.normalize("NFKC").trim();
   return (
-    <Question
+    <ConfirmDialog
       title="Delete all releases?"
       detail={
         `This removes ${counted(count, "release")}, any unsaved draft, any copies of corrupt data ` +
@@ -26,7 +26,7 @@ export function DeleteAllQuestion({ onClose }: { onClose: () => void }): ReactNo
       }}
       onDismiss={onClose}
     >
-      <Field
+      <TextField
         autoFocus
         label="Type DELETE to confirm"
         value={typed}
@@ -38,6 +38,6 @@ export function DeleteAllQuestion({ onClose }: { onClose: () => void }): ReactNo
         }
         testID="delete-all-input"
       />
-    </Question>
+    </ConfirmDialog>
   );
 }

@@ -12,15 +12,15 @@ import { toggleFold } from "@/store/reviewActions";
 import { selectNeedle } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 import { themed } from "@/theme/themed";
-import { across, column, corner, space, THUMB } from "@/theme/tokens";
+import { flexRow, centeredColumn, radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
 import { counted } from "@/utils/text";
 
-interface GroupHeadingProps {
+interface GroupHeaderProps {
   section: Section;
   onFold?: (status: Status) => void;
 }
 
-export function GroupHeading({ section, onFold = toggleFold }: GroupHeadingProps): ReactNode {
+export function GroupHeader({ section, onFold = toggleFold }: GroupHeaderProps): ReactNode {
   const styles = useStyles();
   const canFold = useNotebook((state) => selectNeedle(state) === "");
   const { status, count, isFolded } = section;
@@ -50,14 +50,18 @@ export function GroupHeading({ section, onFold = toggleFold }: GroupHeadingProps
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    ground: { ...column, paddingHorizontal: space.lg, backgroundColor: palette.page },
-    heading: { ...across, gap: space.sm, minHeight: THUMB },
+    ground: {
+      ...centeredColumn,
+      paddingHorizontal: spacing.lg,
+      backgroundColor: palette.background,
+    },
+    heading: { ...flexRow, gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
     name: { flex: 1, letterSpacing: 0.4, textTransform: "uppercase" },
     count: {
-      paddingHorizontal: space.md,
+      paddingHorizontal: spacing.md,
       paddingVertical: 2,
       backgroundColor: palette.inset,
-      borderRadius: corner.pill,
+      borderRadius: radius.pill,
     },
   })
 );
