@@ -1,10 +1,12 @@
+const { readdirSync } = require("node:fs");
+
 const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 const SOURCE = ["app/**/*.tsx", "src/**/*.{ts,tsx}"];
 const PURE = ["src/utils/**/*.ts", "src/core/**/*.ts"];
-const SCREENS = "./src/domains/*/{components,hooks}/**";
+
 const DEVICE = [
   "@react-native-async-storage/async-storage",
   "expo-clipboard",
@@ -15,14 +17,35 @@ const DEVICE = [
   "expo-sharing",
 ];
 
-/** What each layer may not import. */
-const layers = [
-  [["./app/**"], ["./src/{components,services,store,theme,utils}/**"]],
-  [["./src/store/**"], [SCREENS, "./src/{components,theme}/**"]],
-  [["./src/services/**"], [SCREENS, "./src/{components,store,theme}/**"]],
-  [["./src/components/**"], ["./src/{domains,services,store}/**"]],
-  [["./src/{theme,utils}/**"], ["./src/{components,domains,services,store}/**"]],
-  [["./src/core/**"], [SCREENS, "./src/{components,services,store,theme}/**"]],
+/** From the top. A folder imports only from those below it. */
+const FLOORS = [
+  "app",
+  "src/shell",
+  "src/domains",
+  "src/navigation",
+  "src/store",
+  "src/services",
+  "src/components",
+  "src/core",
+  "src/theme",
+  "src/utils",
+];
+
+const domainsOpenTo = (domain) =>
+  ["list", "detail"].includes(domain) ? ["releases", "editing"] : ["releases"];
+
+const zones = [
+  ...FLOORS.slice(1).map((target, above) => ({
+    target,
+    from: FLOORS.slice(0, above + 1),
+    message: "Import only from a lower floor.",
+  })),
+  ...readdirSync(`${__dirname}/src/domains`).map((domain) => ({
+    target: `src/domains/${domain}`,
+    from: "src/domains",
+    except: [domain, ...domainsOpenTo(domain).map((other) => `${other}/index.ts`)],
+    message: `This domain may use only the index of ${domainsOpenTo(domain).join(" or ")}.`,
+  })),
 ];
 
 module.exports = defineConfig([
@@ -47,10 +70,7 @@ module.exports = defineConfig([
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-explicit-any": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/no-restricted-paths": [
-        "error",
-        { zones: layers.map(([target, from]) => ({ target, from })) },
-      ],
+      "import/no-restricted-paths": ["error", { zones }],
       "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket", "EventSource"],
     },
   },

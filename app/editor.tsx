@@ -1,1 +1,1 @@
-export { ReleaseEditorScreen as default } from "@/domains/editing/components/ReleaseEditorScreen";
+export { ReleaseEditorScreen as default } from "@/domains/editing";

@@ -1,1 +1,1 @@
-export { CsvExportScreen as default } from "@/domains/transfer/components/CsvExportScreen";
+export { CsvExportScreen as default } from "@/domains/transfer";

@@ -1,1 +1,1 @@
-export { ReleaseListScreen as default } from "@/domains/list/components/ReleaseListScreen";
+export { ReleaseListScreen as default } from "@/domains/list";

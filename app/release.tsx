@@ -1,1 +1,1 @@
-export { ReleaseDetailScreen as default } from "@/domains/detail/components/ReleaseDetailScreen";
+export { ReleaseDetailScreen as default } from "@/domains/detail";

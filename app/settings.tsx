@@ -1,1 +1,1 @@
-export { AppSettingsScreen as default } from "@/domains/settings/components/AppSettingsScreen";
+export { AppSettingsScreen as default } from "@/domains/settings";

@@ -5,7 +5,8 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { EmptyView } from "@/components/feedback/EmptyView";
 import { Button } from "@/components/ui/Button";
-import { resetView } from "@/store/reviewActions";
+import { setState } from "@/store/state";
+import { clearFilters } from "@/store/viewActions";
 import { PaletteProvider, themed } from "@/theme/themed";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
@@ -14,7 +15,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   }, []);
 
   const restart = (): void => {
-    resetView();
+    setState(({ unsaved }) => ({ recoveredDraftIds: unsaved.map(({ id }) => id), toast: null }));
+    clearFilters();
     void retry();
   };
   return (

@@ -4,7 +4,6 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { ICON_FONT } from "@/components/ui/Icon";
-import { followMotionSetting } from "@/components/ui/motion";
 import { removeSharedFiles } from "@/services/sharing";
 import { onOtherTabWrite } from "@/services/storage/otherTabs";
 import { openNotebook, saveBeforeLeaving, saveNow } from "@/store/persistence";
@@ -24,7 +23,6 @@ export function useLaunch(): boolean {
     // After a crash the notebook is still open, and may hold changes that are not stored yet.
     if (!getState().isOpen) void openNotebook();
     removeSharedFiles();
-    return followMotionSetting();
   }, []);
 
   useEffect(() => {

@@ -33,7 +33,7 @@ export function commitUndoable(after: readonly Release[], title: string): Promis
   const revision = { before: getState().releases, after };
   const undo = (): void => {
     const releases = revert(getState().releases, revision);
-    void commit({ releases, heldEntries: null }, () => ({ title: "Change undone" }));
+    void commit({ releases }, () => ({ title: "Change undone" }));
   };
   return commit({ releases: after }, () => ({ title, action: { label: "Undo", run: undo } }));
 }

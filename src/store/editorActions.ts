@@ -8,10 +8,10 @@ import { counted } from "@/utils/text";
 
 import { commit } from "./commit";
 import { save } from "./persistence";
-import { clearFilters } from "./reviewActions";
 import { selectNarrowed } from "./selectors";
 import { findRelease, getState, setState } from "./state";
 import { raiseToast } from "./toasts";
+import { clearFilters } from "./viewActions";
 
 /** Says why not, if there is no room for another release. */
 export function ensureRoom(): boolean {
@@ -55,7 +55,7 @@ export function saveEdit(draft: UnsavedEdit, fields: ReleaseFields): boolean {
     ? state.releases.map((row) => (row === existing ? saved : row))
     : [...state.releases, saved];
 
-  void commit({ releases, unsaved: otherUnsaved(draft.id), heldEntries: null }, () =>
+  void commit({ releases, unsaved: otherUnsaved(draft.id) }, () =>
     selectNarrowed(getState()).some((row) => row.id === saved.id)
       ? { title: "Release saved" }
       : {

@@ -2,7 +2,7 @@ import { withDatedLine, type DatedLine } from "@/core/notes/append";
 import type { Choices, LongNote } from "@/core/release/fields";
 import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
-import { revised, statusAfter } from "@/core/release/rules";
+import { revised } from "@/core/release/rules";
 import { NO_FILTER } from "@/core/view/filter";
 import { playSelectionHaptic } from "@/services/haptics";
 import { removeSharedFiles } from "@/services/sharing";
@@ -10,8 +10,7 @@ import { counted } from "@/utils/text";
 
 import { commit, commitUndoable } from "./commit";
 import { forgetDamage } from "./persistence";
-import { holdPlaces } from "./reviewActions";
-import { findRelease, getState } from "./state";
+import { getState } from "./state";
 
 /** Rows that already have the value are left as they are. */
 export function setChoice<F extends keyof Choices>(
@@ -33,13 +32,6 @@ export function setChoice<F extends keyof Choices>(
   const name = VALUE_NAMES[value];
   const outcome = field === "status" ? name : `${FIELD_NAMES[field]} ${name.toLowerCase()}`;
   void commitUndoable(releases, `${subject(changed)}: ${outcome}`);
-}
-
-export function cycleStatus(id: string): void {
-  const release = findRelease(getState(), id);
-  if (!release) return;
-  holdPlaces();
-  setChoice([id], "status", statusAfter(release.status));
 }
 
 export function addLine(release: Release, field: LongNote, text: string): DatedLine {

@@ -8,7 +8,6 @@ import { inOrder } from "@/core/view/order";
 import { isMatch, searched, toNeedle } from "@/core/view/search";
 import {
   narrowed,
-  refreshed,
   rowsOf,
   sectioned,
   splitByStatus,
@@ -35,17 +34,10 @@ const split = memoize(splitByStatus);
 const narrow = memoize(narrowed);
 const group = memoize(sectioned);
 const listedRows = memoize(rowsOf);
-const refreshHeld = memoize(refreshed);
-const refreshWalk = memoize((walk: Rows, rows: Rows) => rowsOf(refreshed(walk, rows)));
-const pick = memoize((rows: Rows, ids: ReadonlySet<string> | null) =>
-  rows.filter((row) => ids?.has(row.id)).map((row) => row.id)
-);
-
-const viewKey = memoize((...choices: unknown[]) => choices);
-
 /** Changes when the filter, search, sort or grouping does. */
-export function selectViewKey({ filter, settings }: NotebookState): object {
-  return viewKey(filter, settings.sortMode, settings.isGrouped);
+export function selectViewKey({ filter, settings }: NotebookState): string {
+  const { statuses, query, includesNotes } = filter;
+  return [settings.sortMode, settings.isGrouped, ...statuses, includesNotes, query].join();
 }
 
 export function selectOrdered({ releases, settings }: NotebookState): Rows {
@@ -102,7 +94,6 @@ export function selectTally(state: NotebookState): string {
 }
 
 export function selectEntries(state: NotebookState): readonly Entry[] {
-  if (state.heldEntries) return refreshHeld(state.heldEntries, state.releases);
   if (!state.settings.isGrouped) return selectNarrowed(state);
   // Folding never hides a search match.
   const folded = selectNeedle(state) ? NONE_FOLDED : state.settings.foldedStatuses;
@@ -112,14 +103,4 @@ export function selectEntries(state: NotebookState): readonly Entry[] {
 /** The rows that scrolling would show. */
 export function selectListedRows(state: NotebookState): Rows {
   return listedRows(selectEntries(state));
-}
-
-/** The ids that a bulk change applies to: never a row that is out of view. */
-export function selectSelected(state: NotebookState): readonly string[] {
-  return pick(selectListedRows(state), state.selectedIds);
-}
-
-/** The walk, without any row that has been deleted since it began. */
-export function selectWalk({ walk, releases }: NotebookState): Rows {
-  return walk.releases === releases ? walk.rows : refreshWalk(walk.rows, releases);
 }

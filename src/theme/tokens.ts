@@ -8,6 +8,8 @@ export const radius = { control: 8, card: 16, pill: 999 } as const;
 /** The least height and width of anything that can be tapped. */
 export const MIN_TOUCH_SIZE = 44;
 
+export const SPRING = { damping: 30, stiffness: 400, mass: 0.6, overshootClamping: true };
+
 export const typography = {
   title: { fontSize: 22, lineHeight: 28, fontWeight: "700" },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: "600" },

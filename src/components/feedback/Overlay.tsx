@@ -1,12 +1,12 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { Animated, Modal, Pressable, StyleSheet } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Modal, Pressable, StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { themed } from "@/theme/themed";
 
 import { KeyboardAvoidingView } from "../layout/keyboard";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
-import { DRIVER, prefersReducedMotion } from "../ui/motion";
 
 const RISE = 24;
 
@@ -21,13 +21,9 @@ interface OverlayProps {
 export function Overlay({ label, place, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(prefersReducedMotion() ? 0 : RISE));
-
-  useEffect(() => {
-    const rise = Animated.timing(translateY, { toValue: 0, duration: 120, ...DRIVER });
-    rise.start();
-    return rise.stop;
-  }, [translateY]);
+  const drop = useSharedValue(RISE);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  useEffect(() => drop.set(withTiming(0, { duration: 120 })), [drop]);
 
   return (
     <Modal
@@ -51,7 +47,7 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
           style={[
             styles.area,
             { justifyContent: place, marginTop: top, marginLeft: left, marginRight: right },
-            { transform: [{ translateY }] },
+            rising,
           ]}
           // An animated view's styles are inlined, and a browser has no inline "box-none".
           pointerEvents="box-none"

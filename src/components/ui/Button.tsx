@@ -49,7 +49,7 @@ export function Button({
       {...rest}
       label={label}
       disabled={disabled}
-      placement={[fills && styles.fills, disabled && styles.disabled]}
+      containerStyle={[fills && styles.fills, disabled && styles.disabled]}
       style={[styles.button, styles[kind]]}
     >
       {icon && <Icon name={icon} color={TEXT_COLORS[kind]} />}

@@ -1,24 +1,27 @@
-import { useState, type ReactNode } from "react";
-import { Animated, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
-import { DRIVER, prefersReducedMotion } from "./motion";
+import { SPRING } from "@/theme/tokens";
+
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface PressableScaleProps extends TouchableProps {
   /** Places the control in its parent. `style` draws it. */
-  placement?: StyleProp<ViewStyle>;
+  containerStyle?: StyleProp<ViewStyle>;
 }
 
 /** A control that gives a little under the finger. */
-export function PressableScale({ placement, ...rest }: PressableScaleProps): ReactNode {
-  const [scale] = useState(() => new Animated.Value(1));
-  const springTo = (toValue: number): void => {
-    if (prefersReducedMotion()) return;
-    Animated.spring(scale, { toValue, speed: 40, ...DRIVER }).start();
-  };
+export function PressableScale({ containerStyle, ...rest }: PressableScaleProps): ReactNode {
+  const scale = useSharedValue(1);
+  const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Animated.View style={[placement, { transform: [{ scale }] }]}>
-      <Touchable {...rest} onPressIn={() => springTo(0.96)} onPressOut={() => springTo(1)} />
+    <Animated.View style={[containerStyle, scaled]}>
+      <Touchable
+        {...rest}
+        onPressIn={() => scale.set(withSpring(0.96, SPRING))}
+        onPressOut={() => scale.set(withSpring(1, SPRING))}
+      />
     </Animated.View>
   );
 }

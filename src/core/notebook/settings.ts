@@ -1,32 +1,30 @@
-import { STATUSES, type Status } from "@/core/release/fields";
+import { STATUSES } from "@/core/release/fields";
 
 export const SCHEMA_VERSION = 1;
 
-/** The first choice is the default. */
-function oneOf<const T>(choices: readonly [T, ...T[]], stored: unknown): T {
-  return choices.find((choice) => choice === stored) ?? choices[0];
+function oneOf<const T>(choices: readonly T[], fallback: NoInfer<T>): (stored: unknown) => T {
+  return (stored) => choices.find((choice) => choice === stored) ?? fallback;
 }
 
-export interface Settings {
-  readonly defaultStatus: Status;
-  readonly csvDelimiter: "comma" | "semicolon";
-  readonly sortMode: "priority" | "updated";
-  readonly isGrouped: boolean;
-  readonly foldedStatuses: readonly Status[];
-  readonly schemaVersion: number;
-}
+/** Each setting, with its default. Every launch reads them, so they do without loading zod. */
+const SETTINGS = {
+  defaultStatus: oneOf(STATUSES, "draft"),
+  csvDelimiter: oneOf(["comma", "semicolon"], "comma"),
+  sortMode: oneOf(["priority", "updated"], "priority"),
+  isGrouped: oneOf([true, false], false),
+  foldedStatuses: (stored: unknown) =>
+    STATUSES.filter((status) => Array.isArray(stored) && stored.includes(status)),
+  schemaVersion: (stored: unknown) => Math.max(Number(stored) || 0, SCHEMA_VERSION),
+};
 
-/** A bad setting falls back alone. Every launch runs this, so it does without loading zod. */
+export type Settings = {
+  readonly [Name in keyof typeof SETTINGS]: ReturnType<(typeof SETTINGS)[Name]>;
+};
+
+/** A bad setting falls back alone. */
 export function readSettings(value: unknown): Settings {
-  const stored: Partial<Record<keyof Settings, unknown>> = value ?? {};
-  const folded = Array.isArray(stored.foldedStatuses) ? stored.foldedStatuses : [];
-  const version = Number(stored.schemaVersion);
-  return {
-    defaultStatus: oneOf(STATUSES, stored.defaultStatus),
-    csvDelimiter: oneOf(["comma", "semicolon"], stored.csvDelimiter),
-    sortMode: oneOf(["priority", "updated"], stored.sortMode),
-    isGrouped: stored.isGrouped === true,
-    foldedStatuses: STATUSES.filter((status) => folded.includes(status)),
-    schemaVersion: Number.isFinite(version) && version > SCHEMA_VERSION ? version : SCHEMA_VERSION,
-  };
+  const stored = (value ?? {}) as Record<string, unknown>;
+  return Object.fromEntries(
+    Object.entries(SETTINGS).map(([name, read]) => [name, read(stored[name])])
+  ) as Settings;
 }

@@ -6,9 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { versionAndPlatform } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { isReadyButIncomplete } from "@/core/release/rules";
-import { IncompleteTag } from "@/domains/releases/components/IncompleteTag";
-import { InstantPicker } from "@/domains/releases/components/InstantPicker";
-import { PriorityTag } from "@/domains/releases/components/PriorityTag";
+import { IncompleteTag, InstantPicker, PriorityTag } from "@/domains/releases";
 import { flexRow, spacing } from "@/theme/tokens";
 
 export function SummaryCard({ release }: { release: Release }): ReactNode {

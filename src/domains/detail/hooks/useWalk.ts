@@ -1,5 +1,8 @@
-import { selectWalk } from "@/store/selectors";
-import { useNotebook } from "@/store/state";
+import { useState } from "react";
+
+import { refreshed } from "@/core/view/sections";
+import { selectListedRows } from "@/store/selectors";
+import { getState, useNotebook } from "@/store/state";
 
 export interface Walk {
   /** Counted from 1. */
@@ -9,9 +12,11 @@ export interface Walk {
   nextId: string | undefined;
 }
 
-/** Where a release stands in the view that Detail was opened from, if it was opened from one. */
+/** Where a release stands in the view that Detail was opened from, less any deleted since. */
 export function useWalk(id: string): Walk | undefined {
-  const rows = useNotebook(selectWalk);
+  const releases = useNotebook((state) => state.releases);
+  const [opened] = useState(() => ({ releases, rows: selectListedRows(getState()) }));
+  const rows = releases === opened.releases ? opened.rows : refreshed(opened.rows, releases);
   const index = rows.findIndex((row) => row.id === id);
   if (index < 0) return undefined;
   return {

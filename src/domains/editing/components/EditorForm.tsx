@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/Button";
 import type { UnsavedEdit } from "@/core/notebook/unsaved";
 import { LONG_NOTES, type Note } from "@/core/release/fields";
 import type { ReleaseFields } from "@/core/release/release";
-import { ChoicePicker } from "@/domains/releases/components/ChoicePicker";
+import { ChoicePicker } from "@/domains/releases";
 import { ScreenFrame } from "@/navigation/ScreenFrame";
 import { findRelease, useNotebook } from "@/store/state";
 import { spacing } from "@/theme/tokens";

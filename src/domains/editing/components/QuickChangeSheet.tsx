@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { LONG_NOTES, type LongNote } from "@/core/release/fields";
 import { FIELD_NAMES, SHORT_NOTE_NAMES, versionAndPlatform } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
-import { InstantPicker } from "@/domains/releases/components/InstantPicker";
+import { InstantPicker } from "@/domains/releases";
 import { ToastOutlet } from "@/navigation/ToastOutlet";
 import { radius, spacing } from "@/theme/tokens";
 

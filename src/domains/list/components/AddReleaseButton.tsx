@@ -4,15 +4,16 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { useRoutes } from "@/navigation/useRoutes";
-import { useNotebook } from "@/store/state";
 import { themed } from "@/theme/themed";
 import { radius } from "@/theme/tokens";
+
+import { useList } from "../store/state";
 
 export function AddReleaseButton(): ReactNode {
   const styles = useStyles();
   const { openEditor } = useRoutes();
   // It would cover the Delete of a row near the bottom.
-  const isRowSwiped = useNotebook((state) => state.swipedId !== null);
+  const isRowSwiped = useList((state) => state.swipedId !== null);
   if (isRowSwiped) return null;
   return (
     <PressableScale

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { EmptyView } from "@/components/feedback/EmptyView";
 import { Button } from "@/components/ui/Button";
 import { useRoutes } from "@/navigation/useRoutes";
-import { clearFilters } from "@/store/reviewActions";
 import { useNotebook } from "@/store/state";
+import { clearFilters } from "@/store/viewActions";
 
 export function EmptyList(): ReactNode {
   const { openEditor } = useRoutes();

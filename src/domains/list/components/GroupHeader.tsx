@@ -7,12 +7,12 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { Status } from "@/core/release/fields";
 import { VALUE_NAMES } from "@/core/release/names";
 import type { Section } from "@/core/view/filter";
-import { STATUS_LOOKS } from "@/domains/releases/components/looks";
-import { toggleFold } from "@/store/reviewActions";
+import { STATUS_LOOKS } from "@/domains/releases";
 import { selectNeedle } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
+import { toggleFold } from "@/store/viewActions";
 import { themed } from "@/theme/themed";
-import { flexRow, centeredColumn, radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { centeredColumn, flexRow, MIN_TOUCH_SIZE, radius, spacing } from "@/theme/tokens";
 import { counted } from "@/utils/text";
 
 interface GroupHeaderProps {

@@ -5,11 +5,11 @@ import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { STATUSES } from "@/core/release/fields";
-import { UnsavedNotice } from "@/domains/editing/components/UnsavedNotice";
+import { UnsavedNotice } from "@/domains/editing";
 import { DamageNotice } from "@/navigation/DamageNotice";
 import { SaveNotice } from "@/navigation/SaveNotice";
-import { toggleGrouping, toggleSort } from "@/store/reviewActions";
 import { useNotebook } from "@/store/state";
+import { toggleGrouping, toggleSort } from "@/store/viewActions";
 import { centeredColumn, radius, spacing } from "@/theme/tokens";
 
 import { NoteMatchesLine } from "./NoteMatchesLine";

@@ -4,9 +4,10 @@ import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { useRoutes } from "@/navigation/useRoutes";
-import { selectNone } from "@/store/selectionActions";
 import { selectTally } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
+
+import { selectNone } from "../store/actions";
 
 export function ListTitleBar(): ReactNode {
   const { openExport, openSettings } = useRoutes();

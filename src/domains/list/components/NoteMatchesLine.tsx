@@ -5,10 +5,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { afterPaint } from "@/services/afterPaint";
-import { includeNotes } from "@/store/reviewActions";
 import { selectNeedle, selectNoteOnlyCount } from "@/store/selectors";
 import { getState, useNotebook } from "@/store/state";
-import { flexRow, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { includeNotes } from "@/store/viewActions";
+import { flexRow, MIN_TOUCH_SIZE, spacing } from "@/theme/tokens";
 import { withCommas } from "@/utils/text";
 
 /** Offers the rows that match the search only in their long notes. */

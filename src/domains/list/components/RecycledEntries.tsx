@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Entry } from "@/core/view/filter";
 import { isSection } from "@/core/view/sections";
-import { useToday } from "@/domains/releases/hooks/useToday";
+import { useToday } from "@/domains/releases";
 import { useRoutes } from "@/navigation/useRoutes";
-import { setSwipedRow, startWalk } from "@/store/reviewActions";
 
 import { useListPosition } from "../hooks/useListPosition";
 import { useStagedEntries } from "../hooks/useStagedEntries";
+import { setSwipedRow } from "../store/actions";
 
 import { EmptyList } from "./EmptyList";
 import { GroupHeader } from "./GroupHeader";
@@ -39,15 +39,11 @@ export function RecycledEntries({ listRef, height }: RecycledEntriesProps): Reac
   const { bottom } = useSafeAreaInsets();
   const today = useToday();
 
-  const open = (id: string): void => {
-    startWalk();
-    openRelease(id);
-  };
   const renderItem: ListRenderItem<Entry> = ({ item }) =>
     isSection(item) ? (
       <GroupHeader section={item} />
     ) : (
-      <ReleaseRow release={item} today={today} onOpen={open} />
+      <ReleaseRow release={item} today={today} onOpen={openRelease} />
     );
 
   return (

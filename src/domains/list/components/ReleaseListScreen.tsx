@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 
 import { ScreenFrame } from "@/navigation/ScreenFrame";
-import { useNotebook } from "@/store/state";
+
+import { followNotebook, useList } from "../store/state";
 
 import { AddReleaseButton } from "./AddReleaseButton";
 import { ListControls } from "./ListControls";
@@ -12,7 +13,8 @@ import { BulkBar } from "./selection/BulkBar";
 import { SelectionTitleBar } from "./selection/SelectionTitleBar";
 
 export function ReleaseListScreen(): ReactNode {
-  const isSelecting = useNotebook((state) => state.selectedIds !== null);
+  const isSelecting = useList((state) => state.selectedIds !== null);
+  useEffect(() => followNotebook(), []);
   return (
     <ScreenFrame
       titleBar={isSelecting ? <SelectionTitleBar /> : <ListTitleBar />}

@@ -1,17 +1,19 @@
 import { useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
 
-import { QuickChangeSheet } from "@/domains/editing/components/QuickChangeSheet";
-import { DeleteDialog } from "@/domains/releases/components/DeleteDialog";
-import { closeRowPrompt } from "@/store/reviewActions";
+import { QuickChangeSheet } from "@/domains/editing";
+import { DeleteDialog } from "@/domains/releases";
 import { findRelease, useNotebook } from "@/store/state";
+
+import { closeRowPrompt } from "../store/actions";
+import { useList } from "../store/state";
 
 const closeOnLeaving = (): (() => void) => closeRowPrompt;
 
 /** The sheet or question that a row has opened. Rows are recycled, so they cannot hold it. */
 export function RowPrompts(): ReactNode {
-  const prompt = useNotebook((state) => state.rowPrompt);
-  const release = useNotebook((state) => state.rowPrompt && findRelease(state, state.rowPrompt.id));
+  const prompt = useList((state) => state.prompt);
+  const release = useNotebook((state) => prompt && findRelease(state, prompt.id));
   useFocusEffect(closeOnLeaving);
 
   if (!prompt || !release) return null;

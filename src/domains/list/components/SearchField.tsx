@@ -4,10 +4,10 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { useBreakpoint } from "@/components/layout/useBreakpoint";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { setQuery } from "@/store/reviewActions";
 import { useNotebook } from "@/store/state";
+import { setQuery } from "@/store/viewActions";
 import { themed, usePalette } from "@/theme/themed";
-import { flexRow, radius, spacing, MIN_TOUCH_SIZE, typography } from "@/theme/tokens";
+import { flexRow, MIN_TOUCH_SIZE, radius, spacing, typography } from "@/theme/tokens";
 
 import { usePreparedSearch } from "../hooks/usePreparedSearch";
 

@@ -7,10 +7,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { Status } from "@/core/release/fields";
 import { VALUE_NAMES } from "@/core/release/names";
-import { STATUS_LOOKS } from "@/domains/releases/components/looks";
-import { toggleStatusFilter } from "@/store/reviewActions";
+import { STATUS_LOOKS } from "@/domains/releases";
 import { selectByStatus } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
+import { toggleStatusFilter } from "@/store/viewActions";
 import { spacing } from "@/theme/tokens";
 
 export function StatusFilterChip({ status }: { status: Status }): ReactNode {

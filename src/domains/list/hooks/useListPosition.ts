@@ -4,9 +4,9 @@ import { useLayoutEffect, useState, type RefObject } from "react";
 import type { Status } from "@/core/release/fields";
 import type { Entry, Section } from "@/core/view/filter";
 import { isSection } from "@/core/view/sections";
-import { toggleFold } from "@/store/reviewActions";
 import { selectViewKey } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
+import { toggleFold } from "@/store/viewActions";
 
 interface ListPosition {
   /** The section that is being scrolled through, once its own header has left the top. */

@@ -4,7 +4,7 @@ import { ScrollingColumn } from "@/components/layout/ScrollingColumn";
 import { TitleBar } from "@/components/layout/TitleBar";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Touchable } from "@/components/ui/Touchable";
-import { CHOICE_SEGMENTS } from "@/domains/releases/components/ChoicePicker";
+import { CHOICE_SEGMENTS } from "@/domains/releases";
 import { BackButton } from "@/navigation/BackButton";
 import { SaveNotice } from "@/navigation/SaveNotice";
 import { ScreenFrame } from "@/navigation/ScreenFrame";

@@ -76,6 +76,16 @@ test("an open swipe does not pass to the row that takes its place", async () => 
   expect(has("row-delete")).toBe(false);
 });
 
+test("the add button is back once a swiped row has left the view", async () => {
+  await launch(rows({}, {}));
+  await tap("status-chip-draft");
+  await swipe("r0", "right");
+  await swipe("r0", "left");
+  await wait(2000);
+  expect(rowIds()).toEqual(["r1"]);
+  expect(has("add-release")).toBe(true);
+});
+
 test("a double tap opens one Detail, and one Back closes it", async () => {
   await launch(rows({}));
   await doubleTap("release-row-r0");

@@ -3,10 +3,12 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { recordPress } from "@/components/ui/DoubleTapGuard";
 import type { Release } from "@/core/release/release";
-import { toggleSelected } from "@/store/selectionActions";
 import { selectHighlight } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 import { centeredColumn, spacing } from "@/theme/tokens";
+
+import { toggleSelected } from "../../store/actions";
+import { useList } from "../../store/state";
 
 import { RowCard } from "./RowCard";
 import { SwipeLayer } from "./SwipeLayer";
@@ -24,8 +26,8 @@ export const ReleaseRow = memo(function ReleaseRow({
 }: ReleaseRowProps): ReactNode {
   const { id } = release;
   const needle = useNotebook((state) => selectHighlight(state, release));
-  const isSelected = useNotebook((state) => state.selectedIds?.has(id));
-  const isSwiped = useNotebook((state) => state.swipedId === id);
+  const isSelected = useList((state) => state.selectedIds?.has(id));
+  const isSwiped = useList((state) => state.swipedId === id);
   const press = (): void => (isSelected === undefined ? onOpen(id) : toggleSelected(id));
   const card = { release, today, needle, isSelected, onPress: press };
 

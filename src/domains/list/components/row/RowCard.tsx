@@ -8,13 +8,11 @@ import type { Release } from "@/core/release/release";
 import { isReadyButIncomplete } from "@/core/release/rules";
 import { shortTime } from "@/core/release/times";
 import { previewOf } from "@/core/view/preview";
-import { IncompleteTag } from "@/domains/releases/components/IncompleteTag";
-import { CHECKLIST_ICONS } from "@/domains/releases/components/looks";
-import { PriorityTag } from "@/domains/releases/components/PriorityTag";
-import { StatusPill } from "@/domains/releases/components/StatusPill";
-import { openRowPrompt } from "@/store/reviewActions";
+import { CHECKLIST_ICONS, IncompleteTag, PriorityTag, StatusPill } from "@/domains/releases";
 import { themed } from "@/theme/themed";
-import { flexRow, cardSurface, radius, spacing, MIN_TOUCH_SIZE, typography } from "@/theme/tokens";
+import { cardSurface, flexRow, MIN_TOUCH_SIZE, radius, spacing, typography } from "@/theme/tokens";
+
+import { openRowPrompt } from "../../store/actions";
 
 import { highlighted } from "./highlighted";
 import { rowAccess } from "./rowAccess";

@@ -6,15 +6,15 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import type { Entry } from "@/core/view/filter";
 import { isSection } from "@/core/view/sections";
-import { cycleStatus } from "@/store/releaseActions";
-import { holdPlaces, setSwipedRow } from "@/store/reviewActions";
-import { getState, useNotebook } from "@/store/state";
+import { SPRING } from "@/theme/tokens";
+
+import { cycleStatus, holdPlaces, setSwipedRow } from "../../store/actions";
+import { useList } from "../../store/state";
 
 /** How far a row stands open to show Delete. */
 export const DELETE_WIDTH = 96;
 const COMMIT_DISTANCE = 64;
 const SLOP = 12;
-const SPRING = { damping: 30, stiffness: 400, mass: 0.6, overshootClamping: true };
 
 /** How far the swiped row is from its place. */
 export const SwipeOffset = createContext<SharedValue<number> | null>(null);
@@ -26,7 +26,7 @@ interface SwipeAreaProps {
 
 /** One gesture for the whole list, so that a row costs nothing until it is swiped. */
 export function SwipeArea({ entryAt, children }: SwipeAreaProps): ReactNode {
-  const isEnabled = useNotebook((state) => state.selectedIds === null);
+  const isEnabled = useList((state) => state.selectedIds === null);
   const offset = useSharedValue(0);
   const origin = useSharedValue(0);
   const isOpen = useSharedValue(false);
@@ -34,14 +34,14 @@ export function SwipeArea({ entryAt, children }: SwipeAreaProps): ReactNode {
   const begin = (y: number): void => {
     const entry = entryAt(y);
     const id = entry && !isSection(entry) ? entry.id : null;
-    const { swipedId, heldEntries } = getState();
+    const { swipedId, heldEntries } = useList.getState();
     origin.set(isOpen.get() && id === swipedId ? -DELETE_WIDTH : 0);
     if (heldEntries) holdPlaces();
     setSwipedRow(id);
   };
 
   const finish = (translation: number): void => {
-    const { swipedId } = getState();
+    const { swipedId } = useList.getState();
     const wasOpen = origin.get() < 0;
     const distance = origin.get() + translation;
     const staysOpen = distance < -DELETE_WIDTH / 2;

@@ -8,10 +8,11 @@ import { Touchable } from "@/components/ui/Touchable";
 import { VALUE_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { statusAfter } from "@/core/release/rules";
-import { STATUS_LOOKS } from "@/domains/releases/components/looks";
-import { openRowPrompt, setSwipedRow } from "@/store/reviewActions";
+import { STATUS_LOOKS } from "@/domains/releases";
 import { themed, usePalette } from "@/theme/themed";
 import { radius, spacing } from "@/theme/tokens";
+
+import { openRowPrompt, setSwipedRow } from "../../store/actions";
 
 import { DELETE_WIDTH, SwipeOffset } from "./SwipeArea";
 

@@ -4,9 +4,8 @@ import { onKeys } from "@/components/ui/keys";
 import { fullName, VALUE_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { statusAfter } from "@/core/release/rules";
-import { cycleStatus } from "@/store/releaseActions";
-import { openRowPrompt } from "@/store/reviewActions";
-import { endSelection, toggleSelected } from "@/store/selectionActions";
+
+import { cycleStatus, endSelection, openRowPrompt, toggleSelected } from "../../store/actions";
 
 /**
  * Gives a row's title the tap, both swipes and the long press, for screen readers and keyboards.

@@ -6,14 +6,13 @@ import { BottomBar } from "@/components/layout/BottomBar";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { ChoicePicker } from "@/domains/releases/components/ChoicePicker";
-import { DeleteDialog } from "@/domains/releases/components/DeleteDialog";
+import { ChoicePicker, DeleteDialog } from "@/domains/releases";
 import { setChoice } from "@/store/releaseActions";
-import { endSelection } from "@/store/selectionActions";
-import { selectSelected } from "@/store/selectors";
-import { useNotebook } from "@/store/state";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 import { counted } from "@/utils/text";
+
+import { endSelection } from "../../store/actions";
+import { useList } from "../../store/state";
 
 const ACTIONS = [
   {
@@ -40,7 +39,7 @@ const ACTIONS = [
 ] as const;
 
 export function BulkBar(): ReactNode {
-  const ids = useNotebook(selectSelected);
+  const ids = [...(useList((state) => state.selectedIds) ?? [])];
   const [prompt, setPrompt] = useState<(typeof ACTIONS)[number]["prompt"]>();
   const closePrompt = (): void => setPrompt(undefined);
   const isEmpty = ids.length === 0;

@@ -4,13 +4,15 @@ import { BackHandler, Platform } from "react-native";
 
 import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
-import { endSelection, selectAllListed, selectNone } from "@/store/selectionActions";
-import { selectListedRows, selectSelected, selectTally } from "@/store/selectors";
+import { selectListedRows, selectTally } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 import { withCommas } from "@/utils/text";
 
+import { endSelection, selectAllListed, selectNone } from "../../store/actions";
+import { useList } from "../../store/state";
+
 export function SelectionTitleBar(): ReactNode {
-  const count = useNotebook((state) => selectSelected(state).length);
+  const count = useList((state) => state.selectedIds?.size ?? 0);
   const listed = useNotebook((state) => selectListedRows(state).length);
   const tally = useNotebook(selectTally);
   const hasAll = count > 0 && count === listed;

@@ -1,0 +1,1 @@
+export { ReleaseDetailScreen } from "./components/ReleaseDetailScreen";

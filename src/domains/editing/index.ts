@@ -1,0 +1,3 @@
+export { QuickChangeSheet } from "./components/QuickChangeSheet";
+export { ReleaseEditorScreen } from "./components/ReleaseEditorScreen";
+export { UnsavedNotice } from "./components/UnsavedNotice";

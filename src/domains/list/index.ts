@@ -1,0 +1,1 @@
+export { ReleaseListScreen } from "./components/ReleaseListScreen";

@@ -1,0 +1,1 @@
+export { CsvExportScreen } from "./components/CsvExportScreen";

@@ -1,0 +1,48 @@
+import type { Settings } from "@/core/notebook/settings";
+import type { Status } from "@/core/release/fields";
+import { NO_FILTER, type ListFilter } from "@/core/view/filter";
+import { playSelectionHaptic } from "@/services/haptics";
+import { toggled } from "@/utils/collections";
+
+import { changeSettings } from "./settingsActions";
+import { getState, setState } from "./state";
+
+export function toggleStatusFilter(status: Status): void {
+  playSelectionHaptic();
+  changeFilter({ statuses: toggled(getState().filter.statuses, status) });
+}
+
+export function setQuery(query: string): void {
+  changeFilter({ query, includesNotes: getState().filter.includesNotes && query.trim() !== "" });
+}
+
+export function includeNotes(): void {
+  changeFilter({ includesNotes: true });
+}
+
+export function clearFilters(): void {
+  changeFilter(NO_FILTER);
+}
+
+export function toggleSort(): void {
+  changeArrangement({
+    sortMode: getState().settings.sortMode === "priority" ? "updated" : "priority",
+  });
+}
+
+export function toggleGrouping(): void {
+  changeArrangement({ isGrouped: !getState().settings.isGrouped });
+}
+
+export function toggleFold(status: Status): void {
+  changeArrangement({ foldedStatuses: [...toggled(getState().settings.foldedStatuses, status)] });
+}
+
+function changeFilter(changes: Partial<ListFilter>): void {
+  setState(({ filter }) => ({ filter: { ...filter, ...changes } }));
+}
+
+function changeArrangement(changes: Partial<Settings>): void {
+  playSelectionHaptic();
+  changeSettings(changes);
+}
