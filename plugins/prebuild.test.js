@@ -74,6 +74,12 @@ describe("iOS", () => {
     expect(read(APP, "ManualReleaseChecklist.entitlements")).not.toContain("<key>");
   });
 
+  test("has the scene manifest without which a build by Xcode 27 crashes at launch", () => {
+    expect(read(APP, "Info.plist")).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName/
+    );
+  });
+
   test("has no updates service", () => {
     expect(read(APP, "Supporting/Expo.plist")).toMatch(/EXUpdatesEnabled<\/key>\s*<false\/>/);
   });
