@@ -1,4 +1,7 @@
 const SCRIPTS = "\\.[jt]sx?$";
+const MODULES = "\\.mjs$";
+/** These ship only as ES modules. */
+const UNBUILT = "@shopify/flash-list|memoize-one|node-diff3";
 
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@testing/(.*)$": "<rootDir>/testing/$1" },
@@ -14,9 +17,12 @@ function phone(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{src,testing}/**/*.test.js"],
     testPathIgnorePatterns: ["/src/(core|theme|utils)/"],
-    transform: { [SCRIPTS]: [babel, { caller: { ...caller, supportsReactCompiler: true } }] },
+    transform: {
+      [SCRIPTS]: [babel, { caller: { ...caller, supportsReactCompiler: true } }],
+      [MODULES]: babel,
+    },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace("(?!(", "(?!(@shopify/flash-list|memoize-one|")
+      pattern.replace("(?!(", `(?!(${UNBUILT}|`)
     ),
     setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
   };
@@ -26,7 +32,9 @@ function phone(platform) {
 const pure = {
   ...shared,
   displayName: "pure",
-  testMatch: ["<rootDir>/src/{core,theme,utils}/**/*.test.js", "<rootDir>/plugins/*.test.js"],
+  testMatch: ["<rootDir>/src/{core,theme,utils}/**/*.test.js", "<rootDir>/{patches,plugins}/*.test.js"],
+  transform: { [SCRIPTS]: "babel-jest", [MODULES]: "babel-jest" },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNBUILT}))`],
   setupFiles: ["<rootDir>/testing/seed.js"],
 };
 
