@@ -12,11 +12,12 @@ async function violations(page) {
   );
 }
 
-/** Text that runs out of its own box or off the side of the screen. Previews are cut on purpose. */
+/** Text that runs out of its own box or off the side of the screen. An ellipsis is on purpose. */
 function clippedText() {
   return [...document.querySelectorAll("[dir=auto]:not(input, textarea, [aria-hidden] *)")]
     .filter((text) => text.checkVisibility({ visibilityProperty: true }))
     .filter((text) => getComputedStyle(text).webkitLineClamp === "none")
+    .filter((text) => getComputedStyle(text).textOverflow !== "ellipsis")
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();
       return left < -1 || right > innerWidth + 1 || text.scrollWidth > text.clientWidth + 1;

@@ -3,7 +3,7 @@ const { rows } = require("../testing/rows");
 const { expect, test } = require("./support/app");
 
 const focused = (page) => page.locator(":focus");
-const title = (page, number) => page.getByLabel(`Release ${number} · `);
+const title = (page, number) => page.getByLabel(new RegExp(`^Release ${number} · `));
 
 async function press(page, ...keys) {
   for (const key of keys) await page.keyboard.press(key);
@@ -65,11 +65,25 @@ test("a sheet holds the focus, shows it, and gives it back on Escape", async ({ 
     await expect(sheet.locator(":focus-visible")).not.toHaveCSS("outline-style", "none");
   }
   await app.id("pick-priority-high").press(" ");
-  await expect(page.getByRole("alert")).toContainText("Priority high");
+  await expect(page.getByRole("alert")).toContainText("Priority set to High");
 
   await press(page, "Escape");
   await expect(sheet).toHaveCount(0);
   await expect(app.id("row-status-r0")).toBeFocused();
+});
+
+test("a step is a checkbox that the space bar ticks, and Enter adds the next", async ({
+  app,
+  page,
+}) => {
+  await app.launch(rows({ shipNote: "- [ ] Tag" }), { url: "/release?id=r0" });
+  await page.getByRole("checkbox", { name: "Tag" }).press(" ");
+  await expect(app.id("step-shipNote-0")).toBeChecked();
+  await app.tap("add-line-shipNote", "line-kind-step");
+  await page.keyboard.type("Push\nTell\n");
+  await expect
+    .poll(() => app.stored())
+    .toMatchObject([{ shipNote: "- [x] Tag\n- [ ] Push\n- [ ] Tell" }]);
 });
 
 test("a release can be written and saved without a pointer", async ({ app, page }) => {

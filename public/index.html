@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* Break a word that is wider than its place, as phones do. */
+      body [dir] {
+        overflow-wrap: anywhere;
+      }
       /* Grow with the text, as multiline inputs do on phones. */
       textarea {
         field-sizing: content;

@@ -44,9 +44,8 @@ test("2. label required", async () => {
 
   await tap("save");
   expect(toast()).toHaveTextContent(/Release saved/);
-  expect(find(`release-row-${stored()[0].id}`)).toHaveTextContent(
-    /Spring 2\.4.*Draft.*Medium.*Not started/
-  );
+  expect(find(`release-row-${stored()[0].id}`)).toHaveTextContent(/Spring 2\.4.*Draft.*Medium/);
+  expect(screen.getByLabelText(/^Spring 2\.4, .*checklist not started/)).toBeVisible();
   expect(stored()).toMatchObject([
     { priority: "medium", checklistState: "not_started", status: "draft" },
   ]);

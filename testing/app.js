@@ -1,11 +1,14 @@
+import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
-import { StyleSheet } from "react-native";
+import { AppState, Platform, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { openNotebook, saveNow } from "@/store/persistence";
 import { setState } from "@/store/state";
 
+import { pressBackButton } from "./device/backButton";
+import { presented } from "./device/Modal";
 import { storage } from "./device/storage";
 
 export { screen, storage, within };
@@ -45,8 +48,34 @@ export async function relaunch(url) {
   await start(url);
 }
 
-async function start(initialUrl = "/") {
+/** Android does this for a new font size or language. The screens go, and the stores survive. */
+export async function recreateActivity() {
+  app.unmount();
+  await render("/");
+}
+
+/** Android's Back button, or the edge swipe on iOS, which reaches the app as the router's action. */
+export async function systemBack() {
+  act(() => {
+    if (Platform.OS === "android" || presented.length > 0) expect(pressBackButton()).toBe(true);
+    else router.back();
+  });
+  await wait();
+  await wait();
+}
+
+/** No frame is painted and no timer fires after this, until the test waits. */
+export async function goToBackground() {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener("background")));
+}
+
+function start(initialUrl = "/") {
   setState({ isOpen: false });
+  return render(initialUrl);
+}
+
+async function render(initialUrl) {
   app = renderRouter("./app", { initialUrl });
   await wait();
   await wait();

@@ -2,10 +2,11 @@ import * as fc from "fast-check";
 
 import { editFor } from "@/core/notebook/editing";
 import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "@/core/release/fields";
-import { keepUnsaved, saveEdit } from "@/store/editorActions";
+import { saveEdit } from "@/store/editorActions";
 import { deleteReleases, setChoice } from "@/store/releaseActions";
 import { getState } from "@/store/state";
-import { runToastAction } from "@/store/toasts";
+import { takeToastAction, useToasts } from "@/store/toasts";
+import { keepUnsaved } from "@/store/unsavedActions";
 
 const choice = fc.oneof(
   ...Object.entries({
@@ -29,7 +30,7 @@ export const anyChange = fc.oneof(
   kind("edit", { stretch, riskNote }),
   kind("choose", { stretch, choice }),
   kind("delete", { stretch }),
-  kind("undo")
+  kind("undo", { slot: fc.constantFrom("latest", "deletion") })
 );
 
 export function idsIn(rows, { from, size }) {
@@ -39,13 +40,13 @@ export function idsIn(rows, { from, size }) {
 
 /** Makes the change with the actions that the screens call. */
 export function perform(change) {
-  const { releases, toast } = getState();
+  const { releases } = getState();
   const ids = change.stretch ? idsIn(releases, change.stretch) : [];
   const write = (id, link, fields) => {
-    const draft = editFor(id, link, getState());
-    const values = { ...draft.values, ...fields };
-    keepUnsaved({ ...draft, values });
-    saveEdit(draft, values);
+    const { edit } = editFor(id, link, getState());
+    const values = { ...edit.values, ...fields };
+    keepUnsaved({ ...edit, values });
+    saveEdit(edit, values);
   };
 
   if (change.kind === "add") write(change.id, {}, { label: "New", riskNote: change.riskNote });
@@ -53,5 +54,9 @@ export function perform(change) {
     write("d", { release: ids[0] }, { riskNote: change.riskNote });
   if (change.kind === "choose") setChoice(ids, change.choice.field, change.choice.value);
   if (change.kind === "delete") deleteReleases(ids);
-  if (change.kind === "undo" && toast?.action) runToastAction(toast);
+  if (change.kind === "undo") takeToastAction(change.slot)?.run();
 }
+
+/** The toasts that say that a change is stored. */
+export const reports = () =>
+  Object.values(useToasts.getState()).filter((toast) => toast?.tone === "success");

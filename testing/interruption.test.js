@@ -6,7 +6,7 @@ import { NotebookStorage } from "@/services/storage/NotebookStorage";
 import { getState } from "@/store/state";
 
 import { launchLarge, relaunch, storage, wait } from "./app";
-import { anyChange, perform } from "./changes";
+import { anyChange, perform, reports } from "./changes";
 import { manyRows } from "./rows";
 
 // Three pages on Android.
@@ -14,7 +14,7 @@ const ROWS = manyRows(130, { shipNote: "s".repeat(2000), followUpNote: "f".repea
 const CHANGES = [
   // These two shrink the notebook to one page and grow it again, whatever the seed.
   { kind: "delete", stretch: { from: 10, size: 70 } },
-  { kind: "undo" },
+  { kind: "undo", slot: "deletion" },
   ...fc.sample(anyChange, 8),
 ];
 
@@ -34,10 +34,11 @@ async function runWithFault(faultyStep, fault) {
   // The last state that was reported as saved, and every state since.
   let allowed = [textOf(getState())];
   for (const change of CHANGES) {
+    const earlier = reports();
     act(() => perform(change));
     await wait();
     const now = textOf(getState());
-    allowed = getState().toast?.tone === "success" ? [now] : [...allowed, now];
+    allowed = reports().some((toast) => !earlier.includes(toast)) ? [now] : [...allowed, now];
     expect(allowed.includes(await reopened())).toBe(true);
   }
   await relaunch();

@@ -15,6 +15,10 @@ jest.mock("expo-file-system", () => require("./device/files").fileSystem);
 jest.mock("expo-haptics");
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-splash-screen");
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./device/Modal"));
+jest.mock("react-native/Libraries/Utilities/BackHandler", () => ({
+  default: require("./device/backButton").backHandler,
+}));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest")
 );

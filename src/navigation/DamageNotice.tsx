@@ -1,32 +1,50 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
+import { ConfirmDialog } from "@/components/feedback/ConfirmDialog";
 import { Notice } from "@/components/feedback/Notice";
-import { copyRawText } from "@/store/exportActions";
-import { dismissDamage } from "@/store/persistence";
+import { dismissDamage, goOnWithoutCopy, shareRawText } from "@/store/damageActions";
 import { useNotebook } from "@/store/state";
 import { counted } from "@/utils/text";
 
 export function DamageNotice(): ReactNode {
   const damage = useNotebook((state) => state.damage);
-  const hasSaveFailed = useNotebook((state) => state.hasSaveFailed);
+  const isCopyPending = useNotebook((state) => state.isCopyPending);
+  const [isAsking, setIsAsking] = useState(false);
   if (!damage) return null;
 
   const rows =
     damage.keptRows > 0
       ? `Recovered ${counted(damage.keptRows, "release")}.`
       : "The list starts empty.";
-  const original = hasSaveFailed
-    ? "The original text is not replaced until a copy of it is stored."
-    : "A copy of the original text is kept on this device.";
+  const original = isCopyPending
+    ? "There is no room for a copy of the original text, so nothing is saved over it. Share it, then go on."
+    : "A copy of the original text is kept in Settings.";
   return (
-    <Notice
-      tone="warning"
-      title={`${damage.keptRows > 0 ? "Some" : "Your"} saved releases could not be read`}
-      detail={`${rows} ${original}`}
-      actions={[
-        { title: "Copy raw text", onPress: () => void copyRawText(damage.rawText) },
-        { title: "Dismiss", onPress: dismissDamage },
-      ]}
-    />
+    <>
+      <Notice
+        tone="warning"
+        title={`${damage.keptRows > 0 ? "Some" : "Your"} saved releases could not be read`}
+        detail={`${rows} ${original}`}
+        actions={[
+          { title: "Share raw text", onPress: () => void shareRawText(damage) },
+          isCopyPending
+            ? {
+                title: "Go on without a copy",
+                onPress: () => setIsAsking(true),
+                testID: "skip-copy",
+              }
+            : { title: "Dismiss", onPress: dismissDamage },
+        ]}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title="Go on without a copy?"
+          detail="The text that could not be read is replaced. Unless you have shared it, it is gone."
+          acceptTitle="Go on"
+          onAccept={goOnWithoutCopy}
+          onClosed={() => setIsAsking(false)}
+        />
+      )}
+    </>
   );
 }

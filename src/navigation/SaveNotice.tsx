@@ -1,13 +1,13 @@
+import { useRoute } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 
 import { Notice } from "@/components/feedback/Notice";
-import type { WriteLock } from "@/core/notebook/notebook";
 import { retrySave } from "@/store/commit";
 import { useNotebook } from "@/store/state";
 
 import { useRoutes } from "./useRoutes";
 
-const LOCK_WORDS: Record<WriteLock, { title: string; detail: string }> = {
+const LOCK_WORDS = {
   unreadable: {
     title: "Could not read your releases",
     detail: "They are untouched, and nothing will be saved over them. Close the app and reopen it.",
@@ -23,15 +23,12 @@ export function SaveNotice(): ReactNode {
   const lock = useNotebook((state) => state.lock);
   const hasSaveFailed = useNotebook((state) => state.hasSaveFailed);
   const { openExport } = useRoutes();
-  const exportAction = { title: "Export", onPress: openExport };
+  const isInExport = useRoute().name === "export";
+  const exportAll = isInExport ? [] : [{ title: "Export", onPress: () => openExport("all") }];
 
-  if (lock) {
+  if (lock && lock !== "otherTab") {
     return (
-      <Notice
-        tone="danger"
-        {...LOCK_WORDS[lock]}
-        actions={hasSaveFailed ? [exportAction] : undefined}
-      />
+      <Notice tone="danger" {...LOCK_WORDS[lock]} actions={hasSaveFailed ? exportAll : undefined} />
     );
   }
   if (!hasSaveFailed) return null;
@@ -40,7 +37,7 @@ export function SaveNotice(): ReactNode {
       tone="danger"
       title="Could not save"
       detail="Storage may be full. Your latest changes will be lost when the app closes."
-      actions={[{ title: "Retry", onPress: retrySave, testID: "notice-retry" }, exportAction]}
+      actions={[{ title: "Retry", onPress: retrySave, testID: "notice-retry" }, ...exportAll]}
     />
   );
 }

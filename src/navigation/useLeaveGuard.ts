@@ -10,12 +10,12 @@ import { useBrowserBack } from "./useBrowserBack";
  */
 export function useLeaveGuard(
   hasUnsavedText: boolean,
-  isFinished: RefObject<boolean>,
-  onBlocked: () => void
+  onBlocked: () => void,
+  isFinished?: RefObject<boolean>
 ): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedText, ({ data }) =>
-    isFinished.current ? navigation.dispatch(data.action) : onBlocked()
+    isFinished?.current ? navigation.dispatch(data.action) : onBlocked()
   );
   useBrowserBack(hasUnsavedText, onBlocked);
 }

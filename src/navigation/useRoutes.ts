@@ -3,12 +3,15 @@ import { useEffect, useRef } from "react";
 
 import type { EditorLink } from "@/core/notebook/editorLink";
 import { newId } from "@/services/ids";
-import { ensureRoom } from "@/store/editorActions";
+import { ensureRoom } from "@/store/releaseActions";
+import { revealRelease } from "@/store/viewActions";
 
 interface Routes {
   openRelease: (id: string) => void;
   openEditor: (link?: EditorLink) => void;
-  openExport: () => void;
+  /** With no scope, Export starts on the current view if a filter is on. */
+  openExport: (scope?: "all") => void;
+  showInList: (id: string) => void;
   openSettings: () => void;
   back: () => void;
 }
@@ -36,11 +39,15 @@ export function useRoutes(): Routes {
   return {
     openRelease: (id) => push({ pathname: "/release", params: { id } }),
     openEditor: (link = {}) => {
-      const addsRelease = !link.draft && (!link.release || link.as);
-      if (addsRelease && !ensureRoom()) return;
-      push({ pathname: "/editor", params: { draft: newId(), ...link } });
+      const addsRelease = !link.unsaved && (!link.release || link.as);
+      if (addsRelease && !ensureRoom(1)) return;
+      push({ pathname: "/editor", params: { unsaved: newId(), ...link } });
     },
-    openExport: () => push("/export"),
+    openExport: (scope) => push({ pathname: "/export", params: scope && { scope } }),
+    showInList: (id) => {
+      revealRelease(id);
+      router.dismissTo("/");
+    },
     openSettings: () => push("/settings"),
     back: () => {
       if (!navigation.isFocused()) return;

@@ -3,14 +3,25 @@ import { shareAsync } from "expo-sharing";
 
 const sharedFiles = (): Directory => new Directory(Paths.cache, "shared-csv");
 
+const APPLE_TYPES = {
+  "text/csv": "public.comma-separated-values-text",
+  "text/plain": "public.plain-text",
+};
+
+export interface SharedFile {
+  name: string;
+  text: string;
+  mimeType: keyof typeof APPLE_TYPES;
+}
+
 /** Resolves to false on a failure. Dismissing the sheet is not one. */
-export async function shareCsvFile(name: string, text: string): Promise<boolean> {
+export async function shareTextFile({ name, text, mimeType }: SharedFile): Promise<boolean> {
   try {
     const folder = sharedFiles();
     folder.create({ idempotent: true });
     const file = new File(folder, name);
     file.write(text);
-    await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
+    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
     return true;
   } catch {
     return false;

@@ -1,9 +1,11 @@
+import type { SharedFile } from "./sharing";
+
 const DOWNLOAD_WINDOW_MS = 60_000;
 
 /** Resolves to false on a failure. Dismissing the sheet is not one. */
-export async function shareCsvFile(name: string, text: string): Promise<boolean> {
+export async function shareTextFile({ name, text, mimeType }: SharedFile): Promise<boolean> {
   try {
-    const file = new File([text], name, { type: "text/csv" });
+    const file = new File([text], name, { type: mimeType });
     if (navigator.canShare?.({ files: [file] })) await navigator.share({ files: [file] });
     else download(file);
     return true;

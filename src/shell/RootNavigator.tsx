@@ -1,12 +1,15 @@
-import { Stack } from "expo-router";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { KeyboardProvider } from "@/components/layout/keyboard";
-import { PaletteProvider, themed } from "@/theme/themed";
+import { useNotebook } from "@/store/state";
+import { DARK } from "@/theme/palette";
+import { PaletteProvider, usePalette } from "@/theme/themed";
 
+import { OtherTabScreen } from "./OtherTabScreen";
 import { useLaunch } from "./useLaunch";
 
 // The web's stack takes a covered screen out of the layout unless the one above is transparent.
@@ -16,12 +19,13 @@ const MODAL = Platform.OS === "web" ? "transparentModal" : "modal";
 
 export function RootNavigator(): ReactNode {
   const isReady = useLaunch();
+  const isInOtherTab = useNotebook((state) => state.lock === "otherTab");
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <PaletteProvider>
           <StatusBar style="auto" />
-          {isReady && <Routes />}
+          {isReady && (isInOtherTab ? <OtherTabScreen /> : <Routes />)}
         </PaletteProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
@@ -29,15 +33,19 @@ export function RootNavigator(): ReactNode {
 }
 
 function Routes(): ReactNode {
-  const styles = useStyles();
+  const palette = usePalette();
+  // The navigator's own ground shows between screens as they slide.
+  const theme = {
+    ...DefaultTheme,
+    dark: palette === DARK,
+    colors: { ...DefaultTheme.colors, background: palette.background, card: palette.card },
+  };
   return (
-    <Stack screenOptions={{ headerShown: false, presentation: PUSHED, contentStyle: styles.page }}>
-      <Stack.Screen name="index" />
-      <Stack.Screen name="export" options={{ presentation: MODAL }} />
-    </Stack>
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false, presentation: PUSHED }}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="export" options={{ presentation: MODAL }} />
+      </Stack>
+    </ThemeProvider>
   );
 }
-
-const useStyles = themed((palette) =>
-  StyleSheet.create({ page: { backgroundColor: palette.background } })
-);

@@ -5,8 +5,7 @@ import { AppState } from "react-native";
 
 import { ICON_FONT } from "@/components/ui/Icon";
 import { removeSharedFiles } from "@/services/sharing";
-import { onOtherTabWrite } from "@/services/storage/otherTabs";
-import { openNotebook, saveBeforeLeaving, saveNow } from "@/store/persistence";
+import { openNotebook, saveBeforeLeaving } from "@/store/persistence";
 import { getState, useNotebook } from "@/store/state";
 
 void SplashScreen.preventAutoHideAsync();
@@ -23,19 +22,11 @@ export function useLaunch(): boolean {
     // After a crash the notebook is still open, and may hold changes that are not stored yet.
     if (!getState().isOpen) void openNotebook();
     removeSharedFiles();
-  }, []);
-
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    const stopFollowingTabs = onOtherTabWrite(saveNow);
     const appState = AppState.addEventListener("change", (status) => {
       if (status !== "active") saveBeforeLeaving();
     });
-    return () => {
-      stopFollowingTabs();
-      appState.remove();
-    };
-  }, [isOpen]);
+    return () => appState.remove();
+  }, []);
 
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();

@@ -1,8 +1,11 @@
 import {
   doubleTap,
+  fire,
   has,
   launch,
   rowIds,
+  screen,
+  storage,
   stored,
   swipe,
   tap,
@@ -69,10 +72,21 @@ test("a saved edit ends the offer, so Undo cannot revert it", async () => {
   expect(stored()[0]).toMatchObject({ status: "ready", shipNote: "Staged" });
 });
 
-test("Undo from inside the editor keeps both the undoing and the edit", async () => {
+test("opening the editor ends the offer, even one whose write is still on its way", async () => {
   await launch(ROWS);
+  storage.writeDelay = 500;
   await tap("release-row-r0", "pick-status-ready", "edit");
-  await type("field-shipNote", "Staged");
-  await tap("toast-undo", "save");
-  expect(stored()[0]).toMatchObject({ status: "draft", shipNote: "Staged" });
+  await wait(2000);
+  expect(toast()).toBeNull();
+});
+
+test("a delete's offer stays above a newer toast, and undoes only the delete", async () => {
+  await launch(ROWS);
+  await remove("r0");
+  await tap("row-status-r1", "pick-status-ready");
+  const [upper, lower] = screen.getAllByTestId("toast");
+  expect(upper).toHaveTextContent(/Deleted 1 release.*Release 0 · 2\.4 · iOS/);
+  expect(lower).toHaveTextContent(/Status set to Ready/);
+  await fire(screen.getAllByTestId("toast-undo")[0], "press");
+  expect(stored()).toMatchObject([ROWS[0], { status: "ready" }]);
 });

@@ -1,43 +1,63 @@
-import { revert } from "@/core/notebook/revision";
+import { orphanedBy, revert } from "@/core/notebook/revision";
 import type { Release } from "@/core/release/release";
 
 import { save } from "./persistence";
-import { getState, setState, type NotebookState, type ToastMessage } from "./state";
-import { raiseToast } from "./toasts";
+import { getState, setState, type NotebookState } from "./state";
+import { endToast, reserveToast, type ToastMessage, type ToastSlot } from "./toasts";
 
-type Report = Omit<ToastMessage, "tone">;
+export type Report = Omit<ToastMessage, "tone">;
 
-let latestCommit = 0;
+/** Shows a change at once, and reports it when it is stored. It ends the last offer of Undo. */
+export function commit(
+  changes: Partial<NotebookState>,
+  report: Report,
+  slot: ToastSlot = "latest"
+): void {
+  endToast("latest");
+  const raise = reserveToast(slot);
+  setState(changes);
 
-/** Shows a change at once, and reports it when it is stored. It ends any earlier offer of Undo. */
-export async function commit(changes: Partial<NotebookState>, report: () => Report): Promise<void> {
-  const turn = ++latestCommit;
-  setState({ ...changes, toast: null });
-  const isSaved = await save();
-  if (turn !== latestCommit) return;
-
-  const { action, ...words } = report();
-  raiseToast(
-    isSaved
-      ? { tone: "success", ...words, action }
-      : {
-          tone: "danger",
-          title: "Could not save",
-          action: action?.label === "Undo" ? action : undefined,
-        }
+  const undo = report.action?.label === "Undo" ? report.action : undefined;
+  void save().then((isSaved) =>
+    raise(
+      isSaved
+        ? { tone: "success", ...report }
+        : { tone: "danger", title: "Could not save", action: undo }
+    )
   );
 }
 
 /** Commits new rows with an offer to bring back the ones that stand now. */
-export function commitUndoable(after: readonly Release[], title: string): Promise<void> {
-  const revision = { before: getState().releases, after };
+export function commitUndoable(
+  after: readonly Release[],
+  report: Omit<Report, "action">,
+  slot?: ToastSlot
+): void {
+  const { releases: before, unsaved } = getState();
+  const orphans = orphanedBy({ before, after }, unsaved);
   const undo = (): void => {
-    const releases = revert(getState().releases, revision);
-    void commit({ releases }, () => ({ title: "Change undone" }));
+    const restored = withReleases(revert(getState().releases, { before, after }));
+    commit(
+      {
+        ...restored,
+        unsaved: orphans.length > 0 ? [...restored.unsaved, ...orphans] : restored.unsaved,
+      },
+      { title: "Change undone" }
+    );
   };
-  return commit({ releases: after }, () => ({ title, action: { label: "Undo", run: undo } }));
+  commit(withReleases(after), { ...report, action: { label: "Undo", run: undo } }, slot);
+}
+
+/** Unsaved text goes with its release. */
+function withReleases(after: readonly Release[]): Pick<NotebookState, "releases" | "unsaved"> {
+  const { releases: before, unsaved } = getState();
+  const orphans = orphanedBy({ before, after }, unsaved);
+  return {
+    releases: after,
+    unsaved: orphans.length > 0 ? unsaved.filter((item) => !orphans.includes(item)) : unsaved,
+  };
 }
 
 export function retrySave(): void {
-  void commit({}, () => ({ title: "Changes saved" }));
+  commit({}, { title: "Changes saved" });
 }

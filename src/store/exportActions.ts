@@ -1,7 +1,7 @@
 import { csvFile, toCsv } from "@/core/csv/write";
 import type { Release } from "@/core/release/release";
 import { copyText } from "@/services/clipboard";
-import { shareCsvFile } from "@/services/sharing";
+import { shareTextFile, type SharedFile } from "@/services/sharing";
 import { DOUBLE_TAP_MS } from "@/utils/taps";
 import { counted } from "@/utils/text";
 
@@ -19,21 +19,19 @@ export async function copyCsv(rows: readonly Release[]): Promise<void> {
   );
 }
 
-export async function shareCsv(rows: readonly Release[]): Promise<void> {
+export function shareCsv(rows: readonly Release[]): Promise<void> {
+  return share(() => ({
+    ...csvFile(toCsv(rows, getState().settings.csvDelimiter), Date.now()),
+    mimeType: "text/csv",
+  }));
+}
+
+/** Opens one share sheet at a time. */
+export async function share(build: () => SharedFile | Promise<SharedFile>): Promise<void> {
   if (isSharing) return;
   isSharing = true;
-  const { name, text } = csvFile(toCsv(rows, getState().settings.csvDelimiter), Date.now());
-  const isShared = await shareCsvFile(name, text);
+  const isShared = await Promise.resolve(build()).then(shareTextFile, () => false);
   if (!isShared) raiseToast({ tone: "danger", title: "Could not share" });
   // A download finishes at once, sooner than the second half of a double tap.
   setTimeout(() => (isSharing = false), DOUBLE_TAP_MS);
-}
-
-export async function copyRawText(text: string): Promise<void> {
-  const isCopied = await copyText(text);
-  raiseToast(
-    isCopied
-      ? { tone: "success", title: "Copied the raw text" }
-      : { tone: "danger", title: "Copy failed" }
-  );
 }

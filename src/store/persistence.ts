@@ -1,83 +1,89 @@
-import { isAlreadySaved } from "@/core/notebook/editing";
-import { mergeNotebooks } from "@/core/notebook/merge";
+import { recoverable } from "@/core/notebook/recovery";
 import { afterPaint } from "@/services/afterPaint";
 import { newId } from "@/services/ids";
 import { deviceBackend } from "@/services/storage/backend";
 import { NotebookStorage } from "@/services/storage/NotebookStorage";
+import { claimNotebook } from "@/services/tabs";
 
 import { getState, setState, useNotebook } from "./state";
+import { endAllToasts } from "./toasts";
 
 let storage: NotebookStorage;
 let lastSave = Promise.resolve(true);
-let waitingSaves = 0;
 
-/** Starts afresh from what is stored. */
+/** Starts afresh from what is stored. In a browser, it takes the notebook from any other tab. */
 export async function openNotebook(): Promise<void> {
-  storage = new NotebookStorage(deviceBackend, newId);
+  claimNotebook({
+    onLost: (canStillWrite) => void handOver(canStillWrite),
+    onOutsideWrite: readAgain,
+  });
   lastSave = Promise.resolve(true);
+  endAllToasts();
+  setState(useNotebook.getInitialState());
+  await read();
+  setState({ isOpen: true });
+}
 
+async function read(): Promise<void> {
+  storage = new NotebookStorage(deviceBackend, newId);
   const { notebook, lock, damage, needsWrite } = await storage.open();
-  const unsaved = notebook.unsaved.filter((draft) => !isAlreadySaved(draft, notebook.releases));
-  const hasStaleDrafts = unsaved.length < notebook.unsaved.length;
+  const offered = lock ? notebook.unsaved : recoverable(notebook);
+  const isAsStored = notebook.unsaved.every((item, at) => item === offered[at]);
   setState({
-    ...useNotebook.getInitialState(),
     ...notebook,
-    unsaved: hasStaleDrafts ? unsaved : notebook.unsaved,
-    recoveredDraftIds: unsaved.map((draft) => draft.id),
+    ...(!isAsStored && { unsaved: offered }),
+    ...storage.copyState,
     lock,
     damage,
   });
-  if (needsWrite || hasStaleDrafts) await saveNow();
-  setState({ isOpen: true });
+  if (needsWrite || !isAsStored) await saveNow();
+}
+
+function readAgain(): void {
+  if (storage.holds(getState())) void read();
+}
+
+async function handOver(canStillWrite: boolean): Promise<void> {
+  if (canStillWrite && !storage.holds(getState())) await saveNow();
+  storage.stopWriting("otherTab");
+  endAllToasts();
+  setState({ lock: "otherTab", hasSaveFailed: !storage.holds(getState()) });
 }
 
 /** Saves once the screen shows the change. Resolves to whether the change is stored. */
 export async function save(): Promise<boolean> {
-  waitingSaves++;
   await new Promise<void>(afterPaint);
-  waitingSaves--;
   return saveNow();
 }
 
 /** Saves run one at a time, and each writes whatever state is the newest when its turn comes. */
 export function saveNow(): Promise<boolean> {
-  lastSave = lastSave.then(synchronize).then(
-    () => recordSave(true),
-    () => recordSave(false)
-  );
+  lastSave = lastSave
+    .then(() => storage.write(getState()))
+    .then(
+      () => recordSave(true),
+      () => recordSave(false)
+    );
   return lastSave;
+}
+
+function recordSave(isSaved: boolean): boolean {
+  setState({ hasSaveFailed: !isSaved, ...storage.copyState });
+  return isSaved;
 }
 
 /** A hidden app paints no frames and may never come back. */
 export function saveBeforeLeaving(): void {
-  if (waitingSaves > 0 || getState().hasSaveFailed) void saveNow();
+  const state = getState();
+  if (state.isOpen && (state.hasSaveFailed || !storage.holds(state))) void saveNow();
 }
 
-export function forgetDamage(): void {
-  storage.forgetDamage();
-  dismissDamage();
+/** Takes effect at the next save. */
+export function skipCorruptCopy(): void {
+  storage.skipCopy();
 }
 
-export function dismissDamage(): void {
-  setState({ damage: null });
-}
-
-async function synchronize(): Promise<void> {
-  const outside = await storage.readOutsideChange();
-  if (outside) {
-    const { base, notebook, lock, damage } = outside;
-    // Rows that are missing from a damaged value were not deleted, so this tab's copies stay.
-    const common = damage ? { ...base, releases: [] } : base;
-    setState((state) => ({
-      ...mergeNotebooks(common, state, notebook),
-      lock,
-      damage: damage ?? state.damage,
-    }));
-  }
-  await storage.write(getState());
-}
-
-function recordSave(isSaved: boolean): boolean {
-  if (getState().hasSaveFailed === isSaved) setState({ hasSaveFailed: !isSaved });
-  return isSaved;
+/** Takes effect at the next save. */
+export function dropCorruptCopies(): void {
+  storage.dropCopies();
 }

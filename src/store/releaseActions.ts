@@ -1,16 +1,18 @@
-import { withDatedLine, type DatedLine } from "@/core/notes/append";
-import type { Choices, LongNote } from "@/core/release/fields";
-import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
+import { MAX_RELEASES, type Choices } from "@/core/release/fields";
+import { FIELD_NAMES, fullName, VALUE_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
-import { revised } from "@/core/release/rules";
+import { newRelease, nextReleaseFields, revised } from "@/core/release/rules";
 import { NO_FILTER } from "@/core/view/filter";
 import { playSelectionHaptic } from "@/services/haptics";
+import { newId } from "@/services/ids";
 import { removeSharedFiles } from "@/services/sharing";
-import { counted } from "@/utils/text";
+import { counted, singleLine, withoutHalfCharacters } from "@/utils/text";
 
 import { commit, commitUndoable } from "./commit";
-import { forgetDamage } from "./persistence";
+import { dropCorruptCopies, skipCorruptCopy } from "./persistence";
+import { whyHidden } from "./selectors";
 import { getState } from "./state";
+import { endAllToasts, raiseToast } from "./toasts";
 
 /** Rows that already have the value are left as they are. */
 export function setChoice<F extends keyof Choices>(
@@ -19,7 +21,7 @@ export function setChoice<F extends keyof Choices>(
   value: Choices[F]
 ): void {
   const chosen = new Set(ids);
-  const now = new Date().toISOString();
+  const now = Date.now();
   const changed: Release[] = [];
   const releases = getState().releases.map((row) => {
     if (!chosen.has(row.id) || row[field] === value) return row;
@@ -29,23 +31,50 @@ export function setChoice<F extends keyof Choices>(
   if (changed.length === 0) return;
 
   playSelectionHaptic();
-  const name = VALUE_NAMES[value];
-  const outcome = field === "status" ? name : `${FIELD_NAMES[field]} ${name.toLowerCase()}`;
-  void commitUndoable(releases, `${subject(changed)}: ${outcome}`);
+  commitUndoable(releases, {
+    title: `${FIELD_NAMES[field]} set to ${VALUE_NAMES[value]}`,
+    detail: nameOfOnly(changed) ?? counted(changed.length, "release"),
+  });
 }
 
-export function addLine(release: Release, field: LongNote, text: string): DatedLine {
-  const now = new Date().toISOString();
-  const line = withDatedLine(release, field, text, Date.parse(now));
-  if (line.kind === "fits") {
-    void commitUndoable(
-      getState().releases.map((row) =>
-        row.id === release.id ? revised(row, { [field]: line.note }, now) : row
-      ),
-      `${release.label}: Line added to ${FIELD_NAMES[field].toLowerCase()}`
+/** Says why not, if `count` more releases cannot be added. */
+export function ensureRoom(count: number): boolean {
+  const { lock, releases } = getState();
+  if (!lock && releases.length + count <= MAX_RELEASES) return true;
+  raiseToast(
+    lock
+      ? { tone: "danger", title: "Nothing can be added", detail: "The notebook cannot be saved." }
+      : {
+          tone: "danger",
+          title:
+            count === 1 ? "The notebook is full" : `No room for ${counted(count, "more release")}`,
+          detail: `It holds up to ${counted(MAX_RELEASES, "release")}. Export and delete some to add more.`,
+        }
+  );
+  return false;
+}
+
+/** Adds all of `rows` in one write with one Undo, or none of them. Returns whether it did. */
+export function addReleases(rows: readonly Release[], title: string): boolean {
+  if (!ensureRoom(rows.length)) return false;
+  const state = getState();
+  const detail = [nameOfOnly(rows), whyHidden(state, rows)].filter(Boolean).join("\n");
+  commitUndoable(state.releases.concat(rows), { title, ...(detail && { detail }) });
+  return true;
+}
+
+/** Adds the release that follows each of `ids`, all with one version. */
+export function startNextReleases(ids: Iterable<string>, version: string): boolean {
+  const chosen = new Set(ids);
+  const { releases, settings } = getState();
+  const now = Date.now();
+  const versionNote = singleLine(withoutHalfCharacters(version)).trim();
+  const rows = releases
+    .filter((row) => chosen.has(row.id))
+    .map((row) =>
+      newRelease(newId(), { ...nextReleaseFields(row, settings.defaultStatus), versionNote }, now)
     );
-  }
-  return line;
+  return addReleases(rows, `Started ${counted(rows.length, "release")}`);
 }
 
 export function deleteReleases(ids: Iterable<string>): void {
@@ -53,20 +82,24 @@ export function deleteReleases(ids: Iterable<string>): void {
   const { releases } = getState();
   const deleted = releases.filter((row) => chosen.has(row.id));
   if (deleted.length === 0) return;
-  void commitUndoable(
+  commitUndoable(
     releases.filter((row) => !chosen.has(row.id)),
-    `Deleted ${subject(deleted)}`
+    { title: `Deleted ${counted(deleted.length, "release")}`, detail: nameOfOnly(deleted) },
+    "deletion"
   );
 }
 
 export function deleteEverything(): void {
-  forgetDamage();
+  skipCorruptCopy();
+  dropCorruptCopies();
   removeSharedFiles();
-  void commit({ releases: [], unsaved: [], filter: NO_FILTER }, () => ({
-    title: "All releases deleted",
-  }));
+  endAllToasts();
+  commit(
+    { releases: [], unsaved: [], filter: NO_FILTER, damage: null },
+    { title: "All releases deleted" }
+  );
 }
 
-function subject(rows: readonly Release[]): string {
-  return rows.length === 1 && rows[0] ? rows[0].label : counted(rows.length, "release");
+function nameOfOnly([first, second]: readonly Release[]): string | undefined {
+  return first && !second ? fullName(first) : undefined;
 }

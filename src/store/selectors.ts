@@ -5,7 +5,7 @@ import type { Status } from "@/core/release/fields";
 import type { Release } from "@/core/release/release";
 import type { Entry } from "@/core/view/filter";
 import { inOrder } from "@/core/view/order";
-import { isMatch, searched, toNeedle } from "@/core/view/search";
+import { searched, wordsOf } from "@/core/view/search";
 import {
   narrowed,
   rowsOf,
@@ -28,8 +28,12 @@ const order = memoize(
   (rows: Rows, mode: Settings["sortMode"]) =>
     (lastOrdered[mode] = inOrder(rows, mode, lastOrdered[mode]))
 );
-const needleOf = memoize(toNeedle);
+const words = memoize(wordsOf);
 const search = memoize(searched);
+const searchNotes = memoize(
+  (rows: Rows, statuses: ReadonlySet<Status>, wanted: readonly string[]) =>
+    searched(narrowed(rows, statuses), wanted, true)
+);
 const split = memoize(splitByStatus);
 const narrow = memoize(narrowed);
 const group = memoize(sectioned);
@@ -44,22 +48,20 @@ export function selectOrdered({ releases, settings }: NotebookState): Rows {
   return order(releases, settings.sortMode);
 }
 
-export function selectNeedle({ filter }: NotebookState): string {
-  return needleOf(filter.query);
+export function selectWords({ filter }: NotebookState): readonly string[] {
+  return words(filter.query);
 }
 
-/** Empty for a row that the search is about to remove, so that the row is not drawn again first. */
-export function selectHighlight(state: NotebookState, release: Release): string {
-  const needle = selectNeedle(state);
-  return needle && isMatch(release, needle, state.filter.includesNotes) ? needle : "";
+export function selectIsSearching(state: NotebookState): boolean {
+  return selectWords(state).length > 0;
 }
 
 export function selectIsFiltered(state: NotebookState): boolean {
-  return state.filter.statuses.size > 0 || selectNeedle(state) !== "";
+  return state.filter.statuses.size > 0 || selectIsSearching(state);
 }
 
 function selectSearched(state: NotebookState): Rows {
-  return search(selectOrdered(state), selectNeedle(state), state.filter.includesNotes);
+  return search(selectOrdered(state), selectWords(state), state.filter.includesNotes);
 }
 
 /** What the chips count: it follows the search, and never the chips. */
@@ -77,11 +79,7 @@ export function selectNarrowed(state: NotebookState): Rows {
 
 /** How many more rows the list would have if the search took in the long notes. */
 export function selectNoteOnlyCount(state: NotebookState): number {
-  const withNotes = searched(
-    narrowed(state.releases, state.filter.statuses),
-    selectNeedle(state),
-    true
-  );
+  const withNotes = searchNotes(state.releases, state.filter.statuses, selectWords(state));
   return withNotes.length - selectNarrowed(state).length;
 }
 
@@ -93,11 +91,29 @@ export function selectTally(state: NotebookState): string {
     : total;
 }
 
+/** The sections that are closed now. Folding never hides a search match. */
+export function selectFolded(state: NotebookState): readonly Status[] {
+  const { isGrouped, foldedStatuses } = state.settings;
+  return isGrouped && !selectIsSearching(state) ? foldedStatuses : NONE_FOLDED;
+}
+
 export function selectEntries(state: NotebookState): readonly Entry[] {
   if (!state.settings.isGrouped) return selectNarrowed(state);
-  // Folding never hides a search match.
-  const folded = selectNeedle(state) ? NONE_FOLDED : state.settings.foldedStatuses;
-  return group(selectByStatus(state), state.filter.statuses, folded);
+  return group(selectByStatus(state), state.filter.statuses, selectFolded(state));
+}
+
+export function passesFilter(state: NotebookState, release: Release): boolean {
+  const { statuses, includesNotes } = state.filter;
+  return searched(narrowed([release], statuses), selectWords(state), includesNotes).length > 0;
+}
+
+/** Why the list would show none of `rows`, if that is so. */
+export function whyHidden(state: NotebookState, rows: Rows): string | undefined {
+  const them = rows.length === 1 ? "it" : "them";
+  const passing = rows.filter((row) => passesFilter(state, row));
+  if (passing.length === 0) return `The current filter hides ${them}.`;
+  const isFolded = passing.every((row) => selectFolded(state).includes(row.status));
+  return isFolded ? `A folded section hides ${them}.` : undefined;
 }
 
 /** The rows that scrolling would show. */

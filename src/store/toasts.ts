@@ -1,21 +1,53 @@
-import { getState, setState, type ToastMessage } from "./state";
+import { create } from "zustand";
 
 const TOAST_MS = 5000;
 
+export interface ToastMessage {
+  tone: "success" | "danger";
+  title: string;
+  detail?: string;
+  action?: { label: "Undo"; run: () => void } | { label: "Show" | "Open"; releaseId: string };
+}
+
+/** From the top. A delete has a slot of its own, so that no other change cuts its Undo short. */
+export const TOAST_SLOTS = ["deletion", "latest"] as const;
+export type ToastSlot = (typeof TOAST_SLOTS)[number];
+
+export const useToasts = create<Record<ToastSlot, ToastMessage | null>>()(() => ({
+  deletion: null,
+  latest: null,
+}));
+
+const turns: Record<ToastSlot, number> = { deletion: 0, latest: 0 };
+
+/** Ends the slot's toast, even one that is still waiting for its write. */
+export function endToast(slot: ToastSlot): void {
+  turns[slot]++;
+  useToasts.setState({ [slot]: null });
+}
+
+export function endAllToasts(): void {
+  for (const slot of TOAST_SLOTS) endToast(slot);
+}
+
+/** Empties the slot. The returned function fills it, unless something newer has come meanwhile. */
+export function reserveToast(slot: ToastSlot): (toast: ToastMessage) => void {
+  endToast(slot);
+  const turn = turns[slot];
+  return (toast) => {
+    if (turn !== turns[slot]) return;
+    useToasts.setState({ [slot]: toast });
+    setTimeout(() => turn === turns[slot] && endToast(slot), TOAST_MS);
+  };
+}
+
 export function raiseToast(toast: ToastMessage): void {
-  setState({ toast });
-  setTimeout(() => {
-    if (getState().toast === toast) hideToast();
-  }, TOAST_MS);
+  reserveToast("latest")(toast);
 }
 
-function hideToast(): void {
-  setState({ toast: null });
-}
-
-/** Runs the toast's action at most once, however often it is tapped. */
-export function runToastAction(toast: ToastMessage): void {
-  if (getState().toast !== toast) return;
-  hideToast();
-  toast.action?.run();
+/** Ends the toast and hands over its action, so that it acts once however often it is tapped. */
+export function takeToastAction(slot: ToastSlot): ToastMessage["action"] {
+  const toast = useToasts.getState()[slot];
+  if (toast) endToast(slot);
+  return toast?.action;
 }

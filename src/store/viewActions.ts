@@ -1,9 +1,11 @@
+import { findRelease } from "@/core/notebook/notebook";
 import type { Settings } from "@/core/notebook/settings";
 import type { Status } from "@/core/release/fields";
 import { NO_FILTER, type ListFilter } from "@/core/view/filter";
 import { playSelectionHaptic } from "@/services/haptics";
 import { toggled } from "@/utils/collections";
 
+import { passesFilter, selectFolded } from "./selectors";
 import { changeSettings } from "./settingsActions";
 import { getState, setState } from "./state";
 
@@ -36,6 +38,15 @@ export function toggleGrouping(): void {
 
 export function toggleFold(status: Status): void {
   changeArrangement({ foldedStatuses: [...toggled(getState().settings.foldedStatuses, status)] });
+}
+
+/** Lifts whatever hides the release, and has the list bring it into sight. */
+export function revealRelease(id: string): void {
+  const release = findRelease(getState(), id);
+  if (!release) return;
+  if (!passesFilter(getState(), release)) clearFilters();
+  if (selectFolded(getState()).includes(release.status)) toggleFold(release.status);
+  setState({ revealed: { id } });
 }
 
 function changeFilter(changes: Partial<ListFilter>): void {

@@ -20,8 +20,8 @@ const PAIRS = [
     ["text", "secondary", "placeholder", "primary", "dangerText", ...TONES],
     ["background", "card", "inset", "raised", "focusFill"]
   ),
-  ...on(["high", "medium", "low"], ["card", "focusFill"]),
-  ...on(["onSolid"], ["primary", "dangerSolid", "critical"]),
+  ...on(["critical", "high", "medium", "low"], ["card", "focusFill"]),
+  ...on(["onSolid"], ["primary", "dangerSolid"]),
   ...TONES.flatMap((tone) => on([tone, "text"], [`${tone}Fill`])),
   ["text", "highlight"],
 ];

@@ -3,21 +3,24 @@ import type { TextStyle, ViewStyle } from "react-native";
 import type { Palette } from "./palette";
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const radius = { control: 8, card: 16, pill: 999 } as const;
+export const radius = { tag: 6, control: 8, chip: 12, card: 16, pill: 999 } as const;
 
 /** The least height and width of anything that can be tapped. */
 export const MIN_TOUCH_SIZE = 44;
 
+/** Text in a bar that never scrolls grows only this far, so that the bars leave room for content. */
+export const MAX_BAR_TEXT_SCALE = 1.5;
+
 export const SPRING = { damping: 30, stiffness: 400, mass: 0.6, overshootClamping: true };
 
 export const typography = {
-  title: { fontSize: 22, lineHeight: 28, fontWeight: "700" },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: "600" },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 22 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 16 },
+  tag: { fontSize: 12, lineHeight: 16, fontWeight: "500" },
   overline: {
     fontSize: 12,
     lineHeight: 16,

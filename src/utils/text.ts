@@ -8,8 +8,22 @@ export function clip(text: string, limit: number): string {
   return text.slice(0, Math.max(0, splitsPair(text, limit) ? limit - 1 : limit));
 }
 
+export function withoutHalfCharacters(text: string): string {
+  return text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (found) =>
+    found.length === 2 ? found : ""
+  );
+}
+
+/** Tabs and line breaks become spaces. */
 export function singleLine(text: string): string {
-  return text.replace(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/g, " ");
+  return text.replace(/\r\n|[\t\n\v\f\r\u0085\u2028\u2029]/g, " ");
+}
+
+export const LINE_BREAK = /\r\n|[\r\n]/;
+
+/** Whether nothing in `text` can be seen. */
+export function isBlank(text: string): boolean {
+  return !/[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
 }
 
 export function withCommas(count: number): string {

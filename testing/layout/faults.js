@@ -2,8 +2,8 @@ import { ancestorsOf, flattened } from "./boxes";
 import { neededHeight } from "./neededHeight";
 import { marginOf } from "./styles";
 
-const THUMB = 44;
-const SMALLEST_SCROLLER = 2 * THUMB;
+const MIN_TOUCH_SIZE = 44;
+const SMALLEST_SCROLLER = 2 * MIN_TOUCH_SIZE;
 const MOST_STRETCH = 1.5;
 /** Less than this is rounding. */
 const SLACK = 0.5;
@@ -76,6 +76,7 @@ function escapeOf(frame, containers, allowanceOf = () => 0) {
 const outside = (control) => escapeOf(control, ancestorsOf(control));
 
 function spilled(text) {
+  if (ancestorsOf(text).some(({ style }) => style.visibility === "hidden")) return;
   // A negative margin nudges text on purpose. A control has to stay whole for touches.
   const nudge = ({ style }, side) => Math.max(0, -marginOf(style, side));
   return escapeOf(text.ink, [text, ...ancestorsOf(text)], nudge);
@@ -92,7 +93,7 @@ function overlapping(control, at, controls) {
 }
 
 function stretched(control) {
-  if (control.props.multiline || control.height <= MOST_STRETCH * THUMB) return;
+  if (control.props.multiline || control.height <= MOST_STRETCH * MIN_TOUCH_SIZE) return;
   // What a swipe uncovers is as tall as the row.
   const cover = [control, ...ancestorsOf(control)].find(isCover);
   const needed = Math.max(neededHeight(control), cover ? neededHeight(cover.parent) : 0);
@@ -111,7 +112,7 @@ function small(control) {
   const height = control.height + reach("top") + reach("bottom");
   // The system fixes a switch's size, so a pressable row around it is its target.
   if (control.kind === "switch" && ancestorsOf(control).some(isControl)) return;
-  if (Math.min(width, height) < THUMB - SLACK) {
+  if (Math.min(width, height) < MIN_TOUCH_SIZE - SLACK) {
     return `has a touch target of ${sizeOf({ width, height })}`;
   }
 }

@@ -8,7 +8,7 @@ const { Edge, Gutter } = yoga;
 const NOT_FOR_YOGA = [
   /^(color|opacity|zIndex|elevation|boxShadow|borderStyle|borderCurve|transform|transformOrigin)$/,
   /^(outline|shadow|textDecoration)|(Color|Radius)$/,
-  /^(cursor|pointerEvents|touchAction|userSelect)$/,
+  /^(cursor|pointerEvents|touchAction|userSelect|visibility)$/,
   /^(font(Family|Size|Style|Variant|Weight)|letterSpacing|lineHeight|includeFontPadding)$/,
   /^(textAlign|textAlignVertical|textTransform|verticalAlign|writingDirection)$/,
 ];

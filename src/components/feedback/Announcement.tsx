@@ -1,5 +1,7 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
+
+import { announce } from "./announce";
 
 interface AnnouncementProps extends ViewProps {
   text: string;
@@ -7,8 +9,6 @@ interface AnnouncementProps extends ViewProps {
 
 /** A view that screen readers speak when it appears: by its role on the web, by a call on phones. */
 export function Announcement({ text, ...rest }: AnnouncementProps): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useEffect(() => announce(text), [text]);
   return <View {...rest} role="alert" />;
 }

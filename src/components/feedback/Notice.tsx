@@ -26,7 +26,11 @@ export function Notice({ tone, title, detail, actions }: NoticeProps): ReactNode
     <Announcement
       text={`${title}. ${detail}`}
       testID="notice"
-      style={[styles.notice, { backgroundColor: palette[`${tone}Fill`] }]}
+      style={[
+        styles.notice,
+        actions && styles.withActions,
+        { backgroundColor: palette[`${tone}Fill`] },
+      ]}
     >
       <Icon name={tone === "info" ? "information-circle" : "warning"} color={tone} />
       <View style={styles.words}>
@@ -57,11 +61,12 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.control,
   },
+  withActions: { paddingBottom: 0 },
   words: { flex: 1 },
   action: {
+    flexShrink: 1,
     justifyContent: "center",
     minHeight: MIN_TOUCH_SIZE,
-    marginBottom: -spacing.sm,
     paddingRight: spacing.lg,
   },
   actionName: { textDecorationLine: "underline" },

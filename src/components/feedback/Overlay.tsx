@@ -1,25 +1,48 @@
-import { useEffect, type ReactNode } from "react";
-import { Modal, Pressable, StyleSheet } from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { Modal, Platform, Pressable, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { themed } from "@/theme/themed";
 
 import { KeyboardAvoidingView } from "../layout/keyboard";
+import { usePressRecorder } from "../ui/doubleTap";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
+import { IsWindowReady } from "../ui/windowReady";
+
+import { useCompositionEscape } from "./useCompositionEscape";
+import { useOpenerFocus } from "./useOpenerFocus";
+import type { OverlayControl } from "./useOverlay";
 
 const RISE = 24;
 
+/** Android gives a dialog's window the focus a moment after it reports the dialog shown. */
+const WINDOW_FOCUS_MS = 100;
+// A browser's focus trap stops at anything that has a tab index, and a phone at whatever has none.
+const UNFOCUSABLE = Platform.OS === "web" ? (null as never) : -1;
+
 interface OverlayProps {
+  control: OverlayControl;
   label: string;
   place: "center" | "flex-end";
-  onClose: () => void;
+  /** Back, Escape or a tap on the backdrop. */
+  onRequestClose: () => void;
   children: ReactNode;
 }
 
-/** Holds a sheet or dialog for as long as it is mounted. Back, Escape and the backdrop close it. */
-export function Overlay({ label, place, onClose, children }: OverlayProps): ReactNode {
+/** The app's only Modal. It holds a sheet or a dialog, and never another overlay. */
+export function Overlay({
+  control,
+  label,
+  place,
+  onRequestClose,
+  children,
+}: OverlayProps): ReactNode {
   const styles = useStyles();
+  const [isWindowReady, setIsWindowReady] = useState(Platform.OS !== "android");
+  const recordPress = usePressRecorder();
+  useCompositionEscape();
+  useOpenerFocus();
   const { top, left, right } = useSafeAreaInsets();
   const drop = useSharedValue(RISE);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -32,17 +55,27 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={label}
-      onRequestClose={onClose}
+      visible={control.isOpen}
+      onShow={() => setTimeout(() => setIsWindowReady(true), WINDOW_FOCUS_MS)}
+      onRequestClose={onRequestClose}
+      onDismiss={control.onClosed}
     >
       <Pressable
         accessible={false}
+        importantForAccessibility="no"
+        tabIndex={UNFOCUSABLE}
+        onPress={(event) => {
+          recordPress(event);
+          onRequestClose();
+        }}
         testID="backdrop"
-        onPress={onClose}
-        // With no tab index at all, the dialog's focus trap passes over it.
-        tabIndex={null as never}
         style={styles.backdrop}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.area} onAccessibilityEscape={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={styles.area}
+        onAccessibilityEscape={onRequestClose}
+      >
         <Animated.View
           style={[
             styles.area,
@@ -52,7 +85,7 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
           // An animated view's styles are inlined, and a browser has no inline "box-none".
           pointerEvents="box-none"
         >
-          {children}
+          <IsWindowReady value={isWindowReady}>{children}</IsWindowReady>
         </Animated.View>
       </KeyboardAvoidingView>
       <DoubleTapGuard />

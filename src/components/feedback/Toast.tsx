@@ -26,14 +26,16 @@ export function Toast({ tone, title, detail, action }: ToastProps): ReactNode {
     >
       <Icon name={tone === "success" ? "checkmark-circle" : "alert-circle"} color={tone} />
       <View style={styles.words}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
         {detail !== undefined && (
-          <Text variant="small" color="secondary">
+          <Text variant="caption" color="secondary">
             {detail}
           </Text>
         )}
       </View>
-      {action && <View>{action}</View>}
+      {action}
     </Announcement>
   );
 }

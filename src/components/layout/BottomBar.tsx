@@ -2,13 +2,17 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { centeredColumn, spacing } from "@/theme/tokens";
+import { centeredColumn, MAX_BAR_TEXT_SCALE, spacing } from "@/theme/tokens";
+
+import { MaxTextScale } from "../ui/Text";
 
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <MaxTextScale value={MAX_BAR_TEXT_SCALE}>{children}</MaxTextScale>
+      </View>
     </View>
   );
 }
@@ -16,6 +20,6 @@ export function BottomBar({ children }: { children: ReactNode }): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     bar: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.divider },
-    content: { ...centeredColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    content: { ...centeredColumn, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   })
 );

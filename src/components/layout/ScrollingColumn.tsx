@@ -9,14 +9,19 @@ import { KeyboardAwareScrollView } from "./keyboard";
 /** Room under the caret for a field's message. */
 const CARET_CLEARANCE = 64;
 
+/** Lets the last of the content scroll clear of a toast. */
+const END_SPACE = 72;
+
 interface ScrollingColumnProps {
   /** What the content is about. A new topic starts at the top. */
   topic?: string;
+  /** Cards sit closer together, and nearer the edges, than the parts of a form. */
+  holdsCards?: boolean;
   children: ReactNode;
 }
 
 /** The body of a screen. It scrolls to keep the caret above the keyboard. */
-export function ScrollingColumn({ topic, children }: ScrollingColumnProps): ReactNode {
+export function ScrollingColumn({ topic, holdsCards, children }: ScrollingColumnProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const shownTopic = useRef(topic);
@@ -31,7 +36,11 @@ export function ScrollingColumn({ topic, children }: ScrollingColumnProps): Reac
       ref={scroller}
       bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
+      contentContainerStyle={[
+        styles.content,
+        holdsCards && styles.cards,
+        { paddingBottom: bottom + END_SPACE },
+      ]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -40,4 +49,5 @@ export function ScrollingColumn({ topic, children }: ScrollingColumnProps): Reac
 
 const styles = StyleSheet.create({
   content: { ...centeredColumn, flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  cards: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

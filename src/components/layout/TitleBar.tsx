@@ -2,49 +2,101 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { flexRow, centeredColumn, spacing } from "@/theme/tokens";
+import {
+  centeredColumn,
+  flexRow,
+  MAX_BAR_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from "@/theme/tokens";
 
-import { Text } from "../ui/Text";
+import { MaxTextScale, Text } from "../ui/Text";
+
+import { useIsNarrow } from "./useBreakpoint";
 
 interface TitleBarProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** For titles that a user wrote. Each then gets one line, and this hears whether one is cut. */
+  onCutChange?: (isCut: boolean) => void;
 }
 
-export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps): ReactNode {
+export function TitleBar({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onCutChange,
+}: TitleBarProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const side = [styles.side, !isNarrow && !onCutChange && styles.equalSide];
+  const numberOfLines = onCutChange && 1;
   return (
-    <View style={styles.bar}>
-      <View style={styles.content}>
-        <View style={styles.side}>{leading}</View>
-        <View style={styles.titles}>
-          <Text role="heading" variant="heading" style={styles.centred}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text aria-live="polite" variant="caption" color="secondary" style={styles.subtitle}>
-              {subtitle}
+    <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
+      <View style={styles.bar}>
+        <View style={styles.content}>
+          <View style={side}>{leading}</View>
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={numberOfLines}
+              style={styles.centered}
+            >
+              {title}
             </Text>
-          )}
+            {!!subtitle && (
+              <Text
+                aria-live="polite"
+                variant={onCutChange ? "small" : "caption"}
+                color="secondary"
+                numberOfLines={numberOfLines}
+                style={styles.centered}
+              >
+                {subtitle}
+              </Text>
+            )}
+            {onCutChange && (
+              // The same titles, unseen and free to wrap. If they do, they reach above the others.
+              <View
+                aria-hidden
+                onLayout={({ nativeEvent }) => onCutChange(nativeEvent.layout.y < -1)}
+                testID="title-probe"
+                style={styles.probe}
+              >
+                <Text variant="heading">{title}</Text>
+                {!!subtitle && <Text variant="small">{subtitle}</Text>}
+              </View>
+            )}
+          </View>
+          <View style={[side, styles.trailing]}>{trailing}</View>
         </View>
-        <View style={[styles.side, styles.trailing]}>{trailing}</View>
       </View>
-    </View>
+    </MaxTextScale>
   );
 }
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
     bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.divider },
-    content: { ...flexRow, ...centeredColumn, flexWrap: "wrap", paddingHorizontal: spacing.sm },
-    // Equal sides centre the title. Where large text leaves no room, the last one takes a new line.
-    side: { ...flexRow, minWidth: "32%" },
-    trailing: { justifyContent: "flex-end", marginLeft: "auto" },
-    titles: { flexGrow: 1, justifyContent: "center", minHeight: 56, maxWidth: "100%" },
-    centred: { textAlign: "center" },
-    // It may overhang the sides, so that a long count does not wrap the bar.
-    subtitle: { marginHorizontal: -spacing.sm, textAlign: "center" },
+    content: { ...flexRow, ...centeredColumn, minHeight: 56, paddingHorizontal: spacing.sm },
+    side: { ...flexRow, minWidth: MIN_TOUCH_SIZE },
+    // Equal sides centre the title.
+    equalSide: { minWidth: 108 },
+    trailing: { justifyContent: "flex-end" },
+    titles: { flex: 1 },
+    centered: { textAlign: "center" },
+    probe: {
+      position: "absolute",
+      left: 0,
+      right: 0,
+      bottom: 0,
+      opacity: 0,
+      visibility: "hidden",
+      pointerEvents: "none",
+    },
   })
 );

@@ -3,11 +3,12 @@ import { StyleSheet } from "react-native";
 
 import type { ColorRole } from "@/theme/palette";
 import { themed } from "@/theme/themed";
-import { flexRow, radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { flexRow, MIN_TOUCH_SIZE, radius, spacing } from "@/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 type Kind = "solid" | "outline" | "plain" | "dangerSolid" | "dangerOutline";
 
@@ -25,8 +26,7 @@ interface ButtonProps {
   label?: string;
   kind?: Kind;
   icon?: IconName;
-  trailingIcon?: IconName;
-  /** Shares its row equally with the other buttons, and wraps below them if its title needs to. */
+  /** Shares a ButtonRow equally with the others, and wraps below them if its title needs to. */
   fills?: boolean;
   disabled?: boolean;
   onPress: () => void;
@@ -38,26 +38,26 @@ export function Button({
   label = title,
   kind = "outline",
   icon,
-  trailingIcon,
   fills,
   disabled,
   ...rest
 }: ButtonProps): ReactNode {
   const styles = useStyles();
-  return (
-    <PressableScale
-      {...rest}
-      label={label}
-      disabled={disabled}
-      containerStyle={[fills && styles.fills, disabled && styles.disabled]}
-      style={[styles.button, styles[kind]]}
-    >
+  const style = [styles.button, styles[kind], disabled && styles.disabled];
+  const content = (
+    <>
       {icon && <Icon name={icon} color={TEXT_COLORS[kind]} />}
       <Text variant="strong" color={TEXT_COLORS[kind]} style={styles.title}>
         {title}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} color={TEXT_COLORS[kind]} />}
-    </PressableScale>
+    </>
+  );
+  const props = { ...rest, label, disabled, style, children: content };
+  // Bare words have no surface that could give under the finger.
+  return kind === "plain" ? (
+    <Touchable {...props} />
+  ) : (
+    <PressableScale {...props} containerStyle={fills && styles.fills} />
   );
 }
 
@@ -65,7 +65,6 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     button: {
       ...flexRow,
-      flexGrow: 1,
       justifyContent: "center",
       gap: spacing.xs,
       minHeight: MIN_TOUCH_SIZE,
@@ -74,7 +73,7 @@ const useStyles = themed((palette) =>
       paddingVertical: spacing.xs,
       borderRadius: radius.control,
     },
-    fills: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+    fills: { flexGrow: 1, flexShrink: 1, minWidth: 128 },
     disabled: { opacity: 0.4 },
     title: { flexShrink: 1, textAlign: "center" },
     solid: { backgroundColor: palette.primary, paddingHorizontal: spacing.lg },

@@ -1,36 +1,23 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { useLayoutEffect, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
-import { DOUBLE_TAP_MS } from "@/utils/taps";
 
-const RECENT_MS = 1000;
+import { coverLastPress, useCoveredPress } from "./doubleTap";
 
-let lastPress: { x: number; y: number; time: number } | undefined;
-
-export function recordPress(event: GestureResponderEvent | undefined): void {
-  const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
-  // A press from the keyboard has no position.
-  lastPress = x || y ? { x, y, time: Date.now() } : undefined;
-}
-
-function recentPress(): typeof lastPress {
-  return lastPress && Date.now() - lastPress.time < RECENT_MS ? lastPress : undefined;
-}
-
-/**
- * Covers the spot that was just tapped, for a moment after it mounts. The second half of a double
- * tap then misses whatever control the new screen or sheet has put under the finger.
- */
+/** Goes last in each screen and overlay, where it covers the spot of a tap that changed them. */
 export function DoubleTapGuard(): ReactNode {
-  const [spot, setSpot] = useState(recentPress);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSpot(undefined), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return spot && <View collapsable={false} style={[styles.cover, { left: spot.x, top: spot.y }]} />;
+  const press = useCoveredPress((state) => state.press);
+  useLayoutEffect(() => coverLastPress(), []);
+  return (
+    press && (
+      <View
+        collapsable={false}
+        testID="tap-cover"
+        style={[styles.cover, { left: press.x, top: press.y }]}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,8 @@ export const ICON_FONT = Ionicons.font;
 
 interface IconProps {
   name: IconName;
-  color: ColorRole;
+  /** Inside a text it can be left out, to take that text's. */
+  color?: ColorRole;
   size?: keyof typeof styles;
 }
 
@@ -19,7 +20,7 @@ interface IconProps {
 export function Icon({ name, color, size = "medium" }: IconProps): ReactNode {
   const textColors = useTextColors();
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles[size], textColors[color]]}>
+    <Text aria-hidden allowFontScaling={false} style={[styles[size], color && textColors[color]]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
@@ -28,6 +29,7 @@ export function Icon({ name, color, size = "medium" }: IconProps): ReactNode {
 const glyph = { fontFamily: Ionicons.getFontFamily(), userSelect: "none" } as const;
 
 const styles = StyleSheet.create({
+  tiny: { ...glyph, fontSize: 12, fontWeight: "400", verticalAlign: "bottom" },
   small: { ...glyph, fontSize: 14 },
   medium: { ...glyph, fontSize: 18 },
   large: { ...glyph, fontSize: 24 },

@@ -5,19 +5,16 @@ import type { ColorRole } from "@/theme/palette";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-interface IconButtonProps {
+interface IconButtonProps extends TouchableProps {
   icon: IconName;
-  label: string;
   color?: ColorRole;
-  onPress: () => void;
-  testID?: string;
 }
 
-export function IconButton({ icon, color = "text", ...rest }: IconButtonProps): ReactNode {
+export function IconButton({ icon, color = "text", style, ...rest }: IconButtonProps): ReactNode {
   return (
-    <Touchable {...rest} style={styles.button}>
+    <Touchable {...rest} style={[styles.button, style, rest.disabled && styles.disabled]}>
       <Icon name={icon} color={color} size="large" />
     </Touchable>
   );
@@ -30,4 +27,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  disabled: { opacity: 0.4 },
 });

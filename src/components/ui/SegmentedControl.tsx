@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { Tone } from "@/theme/palette";
 import { themed, usePalette } from "@/theme/themed";
-import { flexRow, radius, spacing, MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { MIN_TOUCH_SIZE, radius } from "@/theme/tokens";
 
-import { useBreakpoint } from "../layout/useBreakpoint";
+import { useIsNarrow } from "../layout/useBreakpoint";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -14,6 +14,7 @@ import { Touchable } from "./Touchable";
 export interface Segment<Value> {
   value: Value;
   name: string;
+  /** Stands above the name. */
   icon?: IconName;
   tone?: Tone;
 }
@@ -25,47 +26,69 @@ interface SegmentedControlProps<Value> {
   onPick: (value: Value) => void;
   /** Each segment's test ID is this, a hyphen and its value. */
   testIDPrefix: string;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** Picks one of a few values with one tap. The segments wrap where they do not fit. */
+/** Picks one of a few values with one tap. The segments wrap only under large text. */
 export function SegmentedControl<Value extends string>({
   label,
   segments,
   value,
   onPick,
   testIDPrefix,
+  style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
-  const room = useBreakpoint();
+  const isNarrow = useIsNarrow();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {segments.map(({ value: own, name, icon, tone }) => {
-        const isPicked = own === value;
-        const color = isPicked ? (tone ?? "primary") : "secondary";
-        const backgroundColor = tone ? palette[`${tone}Fill`] : palette.card;
-        return (
-          <Touchable
-            key={own}
-            role="radio"
-            label={name}
-            aria-checked={isPicked}
-            onPress={() => onPick(own)}
-            testID={`${testIDPrefix}-${own}`}
-            style={[
-              styles.segment,
-              segments.length > 4 && room !== "wide" && styles.third,
-              isPicked && { backgroundColor, borderColor: palette[color] },
-            ]}
-          >
-            {icon && room !== "narrow" && <Icon name={icon} color={color} size="small" />}
-            <Text variant="small" color={color} style={styles.name}>
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {segments.map((segment) => (
+        <SegmentButton
+          key={segment.value}
+          segment={segment}
+          isPicked={segment.value === value}
+          isNarrow={isNarrow}
+          onPick={onPick}
+          testID={`${testIDPrefix}-${segment.value}`}
+        />
+      ))}
     </View>
+  );
+}
+
+interface SegmentButtonProps<Value> {
+  segment: Segment<Value>;
+  isPicked: boolean;
+  isNarrow: boolean;
+  onPick: (value: Value) => void;
+  testID: string;
+}
+
+function SegmentButton<Value>({
+  segment: { value, name, icon, tone },
+  isPicked,
+  isNarrow,
+  onPick,
+  testID,
+}: SegmentButtonProps<Value>): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const color = isPicked ? (tone ?? "primary") : "secondary";
+  const backgroundColor = tone ? palette[`${tone}Fill`] : palette.card;
+  return (
+    <Touchable
+      role="radio"
+      label={name}
+      aria-checked={isPicked}
+      onPress={() => onPick(value)}
+      testID={testID}
+      style={[styles.segment, isPicked && { backgroundColor, borderColor: palette[color] }]}
+    >
+      {icon && <Icon name={icon} color={color} size="small" />}
+      <Text variant={icon ? "tag" : "small"} color={color} style={styles.name}>
+        {icon && isNarrow ? name.replace(" ", "\n") : name}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -79,20 +102,18 @@ const useStyles = themed((palette) =>
       borderRadius: radius.control + 2,
     },
     segment: {
-      ...flexRow,
       flexGrow: 1,
+      flexShrink: 1,
+      alignItems: "center",
       justifyContent: "center",
-      gap: spacing.xs,
+      minWidth: MIN_TOUCH_SIZE,
       minHeight: MIN_TOUCH_SIZE,
-      maxWidth: "100%",
-      paddingHorizontal: spacing.xs,
+      padding: 2,
       borderColor: "transparent",
       borderRadius: radius.control,
       borderWidth: 1.5,
     },
-    // Five segments break as three and two, never four and one.
-    third: { minWidth: "26%" },
     // One weight for both states, so that a pick moves nothing.
-    name: { flexShrink: 1, fontWeight: "500" },
+    name: { fontWeight: "500", textAlign: "center" },
   })
 );

@@ -1,13 +1,18 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { themed, usePalette } from "@/theme/themed";
-import { radius, spacing, MIN_TOUCH_SIZE, typography } from "@/theme/tokens";
+import { MIN_TOUCH_SIZE, radius, spacing, typography } from "@/theme/tokens";
+import { counted } from "@/utils/text";
 
 import { Announcement } from "../feedback/Announcement";
 
+import { submitOnEnter } from "./keys";
 import { Labelled } from "./Labelled";
 import { Text } from "./Text";
+import { useAutoFocus } from "./useAutoFocus";
+
+export type Focusable = Pick<TextInput, "focus">;
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -16,7 +21,8 @@ interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Something to know that does not stop a save. */
   remark?: string;
-  ref?: Ref<TextInput>;
+  onEnter?: () => void;
+  ref?: Ref<Focusable>;
 }
 
 export function TextField({
@@ -24,18 +30,37 @@ export function TextField({
   counter,
   error,
   remark,
+  autoFocus = false,
   onBlur,
+  onChangeText,
+  onEnter,
+  ref,
   ...input
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const message = error ?? remark;
+  // Text grows at the end, but browsers and Android put a new caret at the start.
+  const [caret, setCaret] = useState(autoFocus ? { start: input.value?.length ?? 0 } : undefined);
+  const inputRef = useRef<TextInput>(null);
+  const focusesItself = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  const message = error ?? remark ?? limitRemark(input);
   return (
     <Labelled label={label} aside={isFocused ? counter : undefined}>
       <TextInput
         autoComplete="off"
         {...input}
+        {...(onEnter && submitOnEnter(onEnter))}
+        ref={inputRef}
+        autoFocus={focusesItself}
+        selection={caret}
+        onSelectionChange={() => setCaret(undefined)}
+        onChangeText={(text) => {
+          setCaret(undefined);
+          onChangeText?.(text);
+        }}
         aria-label={label}
         aria-invalid={error !== undefined}
         placeholderTextColor={palette.placeholder}
@@ -49,6 +74,7 @@ export function TextField({
           input.multiline && styles.multiline,
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
+          input.style,
         ]}
       />
       {message !== undefined && (
@@ -60,6 +86,15 @@ export function TextField({
       )}
     </Labelled>
   );
+}
+
+/** The platform cuts a paste without a word, and one unit short if an emoji straddles the limit. */
+function limitRemark({ value = "", maxLength = Infinity }: TextInputProps): string | undefined {
+  if (value.length < maxLength - 1) return undefined;
+  const limit = `Limit of ${counted(maxLength, "character")}`;
+  return value.length < maxLength
+    ? `${limit} nearly reached. Anything past it is left out.`
+    : `${limit} reached. Anything past it was left out.`;
 }
 
 const useStyles = themed((palette) =>

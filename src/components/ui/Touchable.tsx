@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { recordPress } from "./DoubleTapGuard";
+import { usePressRecorder } from "./doubleTap";
 import { onKeys } from "./keys";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "aria-label"> {
@@ -25,6 +25,7 @@ export function Touchable({
   style,
   ...rest
 }: TouchableProps): ReactNode {
+  const recordPress = usePressRecorder();
   return (
     <Pressable
       {...rest}

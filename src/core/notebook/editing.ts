@@ -1,29 +1,39 @@
-import { editorFormSchema } from "@/core/release/form";
-import { releaseFieldsSchema, type Release } from "@/core/release/release";
+import { releaseFieldsSchema, type Release, type ReleaseFields } from "@/core/release/release";
 import { blankFields, duplicateFields, nextReleaseFields, sameFields } from "@/core/release/rules";
 
 import type { EditorLink } from "./editorLink";
-import type { Notebook } from "./notebook";
+import { mergeFields } from "./merge";
+import { findRelease, type Notebook } from "./notebook";
 import type { UnsavedEdit } from "./unsaved";
 
+export interface OpenedEdit {
+  edit: UnsavedEdit;
+  /** Present if the release changed after the edit began: the short fields that both changed. */
+  conflicts?: (keyof ReleaseFields)[];
+}
+
 /** What the editor opens with, or null if the link names a release that does not exist. */
-export function editFor(id: string, link: EditorLink, notebook: Notebook): UnsavedEdit | null {
-  const kept = notebook.unsaved.find((draft) => draft.id === id);
-  if (kept) return kept;
+export function editFor(id: string, link: EditorLink, notebook: Notebook): OpenedEdit | null {
+  const edits = notebook.unsaved.filter((item) => "values" in item);
+  const kept =
+    edits.find((edit) => edit.id === id) ??
+    edits.find((edit) => !link.as && edit.releaseId === link.release);
+  if (kept) return resumed(kept, findRelease(notebook, kept.releaseId));
 
   const { defaultStatus } = notebook.settings;
-  const source = notebook.releases.find((release) => release.id === link.release);
+  const source = findRelease(notebook, link.release);
   if (link.release !== undefined && !source) return null;
 
   let initial = source ? releaseFieldsSchema.parse(source) : blankFields(defaultStatus);
   if (link.as === "duplicate") initial = duplicateFields(initial);
   if (link.as === "next") initial = nextReleaseFields(initial, defaultStatus);
-  return { id, releaseId: source && !link.as ? source.id : null, initial, values: initial };
+  const releaseId = source && !link.as ? source.id : null;
+  return { edit: { id, releaseId, initial, values: initial } };
 }
 
-/** True when the app ended between writing the release and removing its draft. */
-export function isAlreadySaved(draft: UnsavedEdit, releases: readonly Release[]): boolean {
-  const release = releases.find(({ id }) => id === draft.releaseId || id === draft.id);
-  const fields = editorFormSchema.safeParse(draft.values).data;
-  return !!release && !!fields && sameFields(fields, release);
+function resumed(edit: UnsavedEdit, release: Release | undefined): OpenedEdit {
+  if (!release || sameFields(edit.initial, release)) return { edit };
+  const initial = releaseFieldsSchema.parse(release);
+  const { values, conflicts } = mergeFields(edit.initial, edit.values, initial);
+  return { edit: { ...edit, initial, values }, conflicts };
 }

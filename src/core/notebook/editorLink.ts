@@ -6,6 +6,6 @@ export type EditorLink = {
   release?: string;
   as?: "duplicate" | "next";
   focus?: Note;
-  /** Names the draft, so that a reload or a resume finds the text again. */
-  draft?: string;
+  /** Names the unsaved text, so that a reload or a resume finds it again. */
+  unsaved?: string;
 };

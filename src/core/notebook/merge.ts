@@ -1,62 +1,63 @@
-import { LONG_NOTES } from "@/core/release/fields";
-import type { Release, ReleaseFields } from "@/core/release/release";
-import { indexById } from "@/utils/collections";
+import { diffComm, diffIndices } from "node-diff3";
 
-import type { Notebook } from "./notebook";
+import { isLongNote } from "@/core/release/fields";
+import type { ReleaseFields } from "@/core/release/release";
+import { changedFields } from "@/core/release/rules";
+import { LINE_BREAK } from "@/utils/text";
 
-/**
- * Three-way merges: `mine` and `theirs` both grew from `base`, in two browser tabs or in a draft and
- * its release. Where both changed the same value mine wins, but no line of a long note is dropped.
- */
-export function mergeNotebooks(base: Notebook, mine: Notebook, theirs: Notebook): Notebook {
-  return {
-    releases: mergeLists(base.releases, mine.releases, theirs.releases, mergeRelease),
-    settings: mergeValues(base.settings, mine.settings, theirs.settings),
-    unsaved: mergeLists(base.unsaved, mine.unsaved, theirs.unsaved, mergeValues),
-  };
+interface Merged {
+  values: ReleaseFields;
+  /** The short fields and pickers that both sides changed differently. There mine shows. */
+  conflicts: (keyof ReleaseFields)[];
 }
 
-export function mergeFields<T extends ReleaseFields>(
+/** A three-way merge of an unsaved edit (`mine`) and its release (`theirs`), both grown from `base`. */
+export function mergeFields(
   base: ReleaseFields,
   mine: ReleaseFields,
-  theirs: T
-): T {
-  const merged: ReleaseFields = { ...mergeValues(base, mine, theirs) };
-  for (const note of LONG_NOTES) {
-    if (mine[note] === base[note]) continue;
-    const known = new Set([...base[note].split("\n"), ...mine[note].split("\n")]);
-    const added = theirs[note].split("\n").filter((line) => line && !known.has(line));
-    merged[note] = [mine[note], ...added].filter(Boolean).join("\n");
+  theirs: ReleaseFields
+): Merged {
+  const merged: Merged = { values: { ...theirs }, conflicts: [] };
+  for (const field of changedFields(base, mine)) {
+    const isContested = theirs[field] !== base[field] && theirs[field] !== mine[field];
+    if (isContested && isLongNote(field)) {
+      merged.values[field] = mergeNote(base[field], mine[field], theirs[field]);
+    } else {
+      Object.assign(merged.values, { [field]: mine[field] });
+      if (isContested) merged.conflicts.push(field);
+    }
   }
-  return { ...theirs, ...merged };
+  return merged;
 }
 
-function mergeRelease(base: Release, mine: Release, theirs: Release): Release {
-  const updatedAt = mine.updatedAt > theirs.updatedAt ? mine.updatedAt : theirs.updatedAt;
-  return { ...mergeFields(base, mine, theirs), updatedAt };
+// The library's own merge takes changes to neighbouring lines for one conflict, and keeping both
+// sides of that would bring back lines that one side had changed. So its diffs meet line by line.
+function mergeNote(base: string, mine: string, theirs: string): string {
+  const [myPlaces, theirPlaces] = [alignWith(base, mine), alignWith(base, theirs)];
+  return alignWith(base, base)
+    .flatMap((original, at) => {
+      const [my = [], their = []] = [myPlaces[at], theirPlaces[at]];
+      const isUnchanged = (lines: string[]): boolean => lines[0] === original[0];
+      if (isUnchanged(my)) return their;
+      if (isUnchanged(their)) return my;
+      return diffComm(my, their).flatMap((run) => run.common ?? [...run.buffer1, ...run.buffer2]);
+    })
+    .join("\n");
 }
 
-function mergeValues<T extends object>(base: T, mine: T, theirs: T): T {
-  const changed = Object.entries(mine).filter(([name, value]) => value !== base[name as keyof T]);
-  return changed.length === 0 ? theirs : { ...theirs, ...Object.fromEntries(changed) };
+/** `note` in places: what it adds before each line of `base`, then what became of that line. */
+function alignWith(base: string, note: string): string[][] {
+  const [baseLines, lines] = [linesOf(base), linesOf(note)];
+  const places: string[][] = [...baseLines.flatMap((line) => [[], [line]]), []];
+  for (const { buffer1, buffer2Content: replacement } of diffIndices(baseLines, lines)) {
+    const [start, length] = buffer1;
+    for (let at = 0; at < length; at++)
+      places[2 * (start + at) + 1] = replacement.slice(at, at + 1);
+    places[2 * (start + length)] = replacement.slice(length);
+  }
+  return places;
 }
 
-/** An item that one side deleted and the other changed is kept. */
-function mergeLists<T extends { id: string }>(
-  base: readonly T[],
-  mine: readonly T[],
-  theirs: readonly T[],
-  mergeItem: (base: T, mine: T, theirs: T) => T
-): readonly T[] {
-  if (mine === base) return theirs;
-
-  const [baseItems, myItems, theirItems] = [indexById(base), indexById(mine), indexById(theirs)];
-  const shared = theirs.flatMap((their) => {
-    const [original, my] = [baseItems.get(their.id), myItems.get(their.id)];
-    if (my === original) return their;
-    if (my) return original ? mergeItem(original, my, their) : my;
-    return JSON.stringify(their) === JSON.stringify(original) ? [] : their;
-  });
-  const onlyMine = mine.filter((my) => !theirItems.has(my.id) && my !== baseItems.get(my.id));
-  return [...shared, ...onlyMine];
+function linesOf(note: string): string[] {
+  return note === "" ? [] : note.split(LINE_BREAK);
 }

@@ -3,11 +3,11 @@ import { rows } from "@testing/rows";
 
 import { revert } from "./revision";
 
-const NOW = "2027-01-06T09:42:00.000Z";
-
-test("a row that changed again since the revision is left alone", () => {
-  const before = rows({}, {}, {});
-  const after = before.slice(0, 2).map((row) => revised(row, { status: "ready" }, NOW));
-  const edited = revised(after[1], { shipNote: "From another tab" }, NOW);
-  expect(revert([after[0], edited], { before, after })).toEqual([before[0], edited, before[2]]);
+test("changed, deleted and added rows are taken back, but for those that changed again", () => {
+  const [first, second, deleted, added, addedAndEdited] = rows({}, {}, {}, {}, {});
+  const edit = (row) => revised(row, { shipNote: "Staged" }, 0);
+  const before = [deleted, first, second];
+  const after = [edit(first), edit(second), added, addedAndEdited];
+  const current = [after[0], edit(after[1]), added, edit(addedAndEdited)];
+  expect(revert(current, { before, after })).toEqual([deleted, first, current[1], current[3]]);
 });

@@ -1,7 +1,9 @@
 import type { Release } from "@/core/release/release";
 import { indexById } from "@/utils/collections";
 
-/** The notebook on either side of one change, which is all that Undo needs. */
+import type { Unsaved } from "./unsaved";
+
+/** The releases on either side of one change, which is all that Undo needs. */
 interface Revision {
   before: readonly Release[];
   after: readonly Release[];
@@ -14,13 +16,18 @@ export function revert(
 ): readonly Release[] {
   if (current === after) return before;
 
-  const earlier = indexById(before);
-  const left = indexById(after);
-  const present = indexById(current);
+  const [earlier, left, present] = [indexById(before), indexById(after), indexById(current)];
+  const isAsLeft = ({ id }: Release): boolean => present.get(id) === left.get(id);
   return [
-    ...current.map((row) =>
-      row.updatedAt === left.get(row.id)?.updatedAt ? (earlier.get(row.id) ?? row) : row
-    ),
-    ...before.filter(({ id }) => !left.has(id) && !present.has(id)),
+    ...before.flatMap((row) => (isAsLeft(row) ? row : (present.get(row.id) ?? []))),
+    ...current.filter((row) => !earlier.has(row.id) && !isAsLeft(row)),
   ];
+}
+
+/** The unsaved text whose release `revision` removes. */
+export function orphanedBy({ before, after }: Revision, unsaved: readonly Unsaved[]): Unsaved[] {
+  return unsaved.filter(({ releaseId }) => {
+    const isOwner = ({ id }: Release): boolean => id === releaseId;
+    return before.some(isOwner) && !after.some(isOwner);
+  });
 }

@@ -1,10 +1,12 @@
 import * as z from "zod/mini";
 
+import { LINE_KINDS } from "@/core/notes/append";
+import { LONG_NOTES } from "@/core/release/fields";
 import { releaseFieldsSchema } from "@/core/release/release";
 
-/** The unsaved text of one editor. */
+/** What was typed into one editor. */
 const editSchema = z.object({
-  /** Also the id of the release, if the draft becomes a new one. */
+  /** Also the id of the release, if the edit becomes a new one. */
   id: z.string(),
   /** The release that is being edited, or null for a new one. */
   releaseId: z.nullable(z.string()),
@@ -12,8 +14,23 @@ const editSchema = z.object({
   values: releaseFieldsSchema,
 });
 
-export type UnsavedEdit = Readonly<z.output<typeof editSchema>>;
+/** What was typed into Add, for one note of one release. */
+const lineSchema = z.object({
+  id: z.string(),
+  releaseId: z.string(),
+  note: z.enum(LONG_NOTES),
+  kind: z.enum(LINE_KINDS),
+  text: z.string(),
+});
 
-export function readUnsaved(value: unknown): UnsavedEdit[] {
-  return Array.isArray(value) ? value.flatMap((item) => editSchema.safeParse(item).data ?? []) : [];
+const unsavedSchema = z.union([editSchema, lineSchema]);
+
+export type UnsavedEdit = Readonly<z.output<typeof editSchema>>;
+export type UnsavedLine = Readonly<z.output<typeof lineSchema>>;
+export type Unsaved = UnsavedEdit | UnsavedLine;
+
+export function readUnsaved(value: unknown): Unsaved[] {
+  return Array.isArray(value)
+    ? value.flatMap((item) => unsavedSchema.safeParse(item).data ?? [])
+    : [];
 }

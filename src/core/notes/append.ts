@@ -1,22 +1,28 @@
-import { NOTE_LIMITS, type LongNote } from "@/core/release/fields";
-import type { Release } from "@/core/release/release";
-import { localDay } from "@/core/release/times";
-import { singleLine } from "@/utils/text";
+import { isBlank, singleLine, withoutHalfCharacters } from "@/utils/text";
 
-export type DatedLine = { kind: "fits"; note: string } | { kind: "tooLong"; room: number };
+import { isStep, readLines, type NoteLine } from "./lines";
 
-/** The note with "2027-01-06: text" on a new line, or how much text there is room for. */
-export function withDatedLine(
-  release: Release,
-  field: LongNote,
-  text: string,
-  now: number
-): DatedLine {
-  const existing = release[field];
-  const lineBreak = existing === "" || existing.endsWith("\n") ? "" : "\n";
-  const start = `${existing}${lineBreak}${localDay(now)}: `;
-  const note = start + singleLine(text).trim();
-  return note.length <= NOTE_LIMITS[field]
-    ? { kind: "fits", note }
-    : { kind: "tooLong", room: Math.max(0, NOTE_LIMITS[field] - start.length) };
+export const LINE_KINDS = ["line", "step"] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
+
+/** `note` with what was typed at its end: as a line dated `day`, or as a step for each line. */
+export function appended(note: string, typed: string, kind: LineKind, day: string): string {
+  const lines = readLines(withoutHalfCharacters(typed)).filter(({ source }) => !isBlank(source));
+  const isChecklist = lines.some(isStep);
+  const dated = (text: string): string => `${day}: ${singleLine(text).trim()}`;
+
+  const written = (line: NoteLine): string => {
+    // A pasted checklist keeps its own steps and Markdown headings.
+    if (isStep(line) || (isChecklist && /^#+\s/.test(line.source))) return line.source;
+    if (kind === "line") return dated(line.source);
+    const text = line.date ? `${line.date}: ${line.text}` : line.text;
+    return `${" ".repeat(line.hasBullet ? line.indent : 0)}- [ ] ${text}`;
+  };
+  const added =
+    kind === "line" && !isChecklist
+      ? dated(lines.map(({ source }) => source.trim()).join(" "))
+      : lines.map(written).join("\n");
+
+  if (isBlank(note)) return added;
+  return /[\r\n]$/.test(note) ? note + added : `${note}\n${added}`;
 }

@@ -22,6 +22,10 @@ export type ChecklistState = (typeof CHECKLIST_STATES)[number];
 export type LongNote = (typeof LONG_NOTES)[number];
 export type Note = keyof typeof NOTE_LIMITS;
 
+export function isLongNote(field: string): field is LongNote {
+  return LONG_NOTES.some((note) => note === field);
+}
+
 /** The fields that are picked, not typed. */
 export interface Choices {
   status: Status;

@@ -1,5 +1,7 @@
+import { isBlank } from "@/utils/text";
+
 import type { ChecklistState, Choices, LongNote, Note, Priority, Status } from "./fields";
-import type { Release } from "./release";
+import type { ReleaseFields } from "./release";
 
 export const VALUE_NAMES: Record<Status | ChecklistState | Priority, string> = {
   draft: "Draft",
@@ -34,12 +36,24 @@ export const SHORT_NOTE_NAMES: Record<LongNote, string> = {
   followUpNote: "Follow-up",
 };
 
-/** "2.10 · Android 10+". */
-export function versionAndPlatform({ versionNote, platformNote }: Release): string {
-  return [versionNote, platformNote].filter(Boolean).join(" · ");
+/** "Status: Ship risk". */
+export function describeField(fields: ReleaseFields, field: keyof ReleaseFields): string {
+  const isPicked = field === "status" || field === "checklistState" || field === "priority";
+  return `${FIELD_NAMES[field]}: ${isPicked ? VALUE_NAMES[fields[field]] : fields[field] || "empty"}`;
 }
 
-/** Labels repeat across versions and platforms, so a question names all three. */
-export function fullName(release: Release): string {
-  return [release.label, versionAndPlatform(release)].filter(Boolean).join(" · ");
+const joined = (...parts: string[]): string =>
+  parts
+    .filter((part) => !isBlank(part))
+    .map((part) => part.trim())
+    .join(" · ");
+
+/** "2.10 · Android 10+". */
+export function versionAndPlatform({ versionNote, platformNote }: ReleaseFields): string {
+  return joined(versionNote, platformNote);
+}
+
+/** Labels repeat across versions and platforms, so whatever names a release gives all three. */
+export function fullName({ label, versionNote, platformNote }: ReleaseFields): string {
+  return joined(label, versionNote, platformNote);
 }

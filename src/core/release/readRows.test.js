@@ -5,6 +5,7 @@ import { rows } from "@testing/rows";
 
 import { readRows } from "./readRows";
 import { releaseSchema } from "./release";
+import { revised } from "./rules";
 
 const read = (...values) => readRows(values, () => "new-id");
 
@@ -28,6 +29,20 @@ test("the quick check and the schema agree, whichever field is spoiled", () => {
 test("a good row survives beside any other value", () => {
   check(anyRelease, fc.jsonValue(), (release, junk) => {
     expect(read(junk, release)).toEqual({ rows: [release], rejected: 1, hasNewIds: false });
+  });
+});
+
+test("whatever the app writes it reads back, at any stored time and on any clock", () => {
+  const edges = fc.constantFrom(
+    "9999-12-31T23:59:59.999Z",
+    "9999-12-31T23:59:59-12:00",
+    "0000-01-01T00:00:00+12:00"
+  );
+  check(anyRelease, fc.option(edges), fc.date({ noInvalidDate: true }), (release, edge, now) => {
+    const [loaded] = read({ ...release, updatedAt: edge ?? release.updatedAt }).rows;
+    const written = revised(loaded, { status: "ready" }, now.getTime());
+    expect(read(JSON.parse(JSON.stringify(written))).rows).toEqual([written]);
+    expect(written.updatedAt >= loaded.updatedAt).toBe(true);
   });
 });
 

@@ -1,16 +1,16 @@
 import * as z from "zod/mini";
 
 import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "./fields";
+import { storedTime } from "./times";
 
 const optionalNote = z.pipe(
   z.nullish(z.string()),
   z.transform((text) => text ?? "")
 );
 
-// Every time takes the same form, so that times can be compared as text.
 const time = z.pipe(
   z.iso.datetime({ offset: true }),
-  z.transform((iso) => new Date(iso).toISOString())
+  z.transform((iso) => storedTime(Date.parse(iso)))
 );
 
 /** What a person fills in. Lengths are held by the inputs: a longer stored note stays whole. */

@@ -1,7 +1,9 @@
+import { carriedSteps } from "@/core/notes/steps";
 import { clip } from "@/utils/text";
 
-import { NOTE_LIMITS, STATUSES, type Status } from "./fields";
+import { NOTE_LIMITS, STATUSES, type Note, type Status } from "./fields";
 import type { Release, ReleaseFields } from "./release";
+import { storedTime } from "./times";
 
 const COPY_SUFFIX = " (copy)";
 
@@ -26,21 +28,39 @@ export function duplicateFields(fields: ReleaseFields): ReleaseFields {
 
 export function nextReleaseFields(fields: ReleaseFields, status: Status): ReleaseFields {
   const { label, versionNote, platformNote, priority } = fields;
-  return { ...blankFields(status), label, versionNote, platformNote, priority };
+  return {
+    ...blankFields(status),
+    label,
+    versionNote,
+    platformNote,
+    priority,
+    shipNote: carriedSteps(fields.shipNote),
+    followUpNote: carriedSteps(fields.followUpNote),
+  };
+}
+
+/** How long a note may become. One that was stored over its limit is never cut. */
+export function limitOf(stored: ReleaseFields, note: Note): number {
+  return Math.max(NOTE_LIMITS[note], stored[note].length);
+}
+
+/** The fields of `a` that `b` has otherwise. */
+export function changedFields(a: ReleaseFields, b: ReleaseFields): (keyof ReleaseFields)[] {
+  return (Object.keys(a) as (keyof ReleaseFields)[]).filter((name) => a[name] !== b[name]);
 }
 
 export function sameFields(a: ReleaseFields, b: ReleaseFields): boolean {
-  return (Object.keys(a) as (keyof ReleaseFields)[]).every((name) => a[name] === b[name]);
+  return changedFields(a, b).length === 0;
 }
 
-export function newRelease(id: string, fields: ReleaseFields, now: string): Release {
-  return { id, ...fields, createdAt: now, updatedAt: now };
+export function newRelease(id: string, fields: ReleaseFields, now: number): Release {
+  const time = storedTime(now);
+  return { id, ...fields, createdAt: time, updatedAt: time };
 }
 
 /** `updatedAt` always increases, even if the clock went back. */
-export function revised(release: Release, changes: Partial<ReleaseFields>, now: string): Release {
-  const last = release.updatedAt;
-  const updatedAt = now > last ? now : new Date(Date.parse(last) + 1).toISOString();
+export function revised(release: Release, changes: Partial<ReleaseFields>, now: number): Release {
+  const updatedAt = storedTime(Math.max(now, Date.parse(release.updatedAt) + 1));
   return { ...release, ...changes, updatedAt };
 }
 

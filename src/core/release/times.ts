@@ -1,7 +1,16 @@
 import { DateTime } from "luxon";
 
 // With a fixed English locale luxon formats without Intl, which is slow on Hermes.
-const at = (time: number): DateTime => DateTime.fromMillis(time, { locale: "en-US" });
+const ENGLISH = { locale: "en-US" };
+const at = (time: number): DateTime => DateTime.fromMillis(time, ENGLISH);
+
+const EARLIEST = Date.parse("0000-01-01T00:00:00.000Z");
+const LATEST = Date.parse("9999-12-31T23:59:59.999Z");
+
+/** Every stored time is in UTC with a year of four digits, so that times compare as text. */
+export function storedTime(time: number): string {
+  return new Date(Math.min(Math.max(time, EARLIEST), LATEST)).toISOString();
+}
 
 export function dayStart(time: number): number {
   return new Date(time).setHours(0, 0, 0, 0);
@@ -22,7 +31,15 @@ export function shortTime(iso: string, today: number): string {
   const time = Date.parse(iso);
   const day = dayStart(time);
   if (day === dayStart(today - 1)) return "Yesterday";
-  const date = at(time);
-  if (day === today) return date.toFormat("HH:mm");
+  return day === today ? at(time).toFormat("HH:mm") : dayAndMonth(at(time), today);
+}
+
+/** "14 Sep" or "14 Sep 2026" for "2026-09-14". A day that does not exist stays as it was typed. */
+export function shortDay(day: string, today: number): string {
+  const date = DateTime.fromISO(day, ENGLISH);
+  return date.isValid ? dayAndMonth(date, today) : day;
+}
+
+function dayAndMonth(date: DateTime, today: number): string {
   return date.toFormat(date.year === new Date(today).getFullYear() ? "d LLL" : "d LLL yyyy");
 }

@@ -1,10 +1,12 @@
+import { keystrokesOf } from "./hangul";
+
 const NON_ASCII = /[^\0-\x7f]/;
 
 // Accents, Hebrew and Arabic vowel points, the Arabic stretch mark and invisible formatting.
 const IGNORED =
-  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u0610-\u061a\u0640\u064b-\u065f\u0670\u00ad\u200b-\u200f\ufe00-\ufe0f]/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u0610-\u061a\u0640\u064b-\u065f\u0670\p{Default_Ignorable_Code_Point}]/gu;
 
-// Letters that Unicode does not decompose, and the quotes that phone keyboards type.
+// Letters that Unicode does not decompose, and punctuation that keyboards lack.
 const PLAIN_FORMS: Record<string, string> = {
   ß: "ss",
   ı: "i",
@@ -16,48 +18,56 @@ const PLAIN_FORMS: Record<string, string> = {
   ł: "l",
   æ: "ae",
   œ: "oe",
-  "‘": "'",
-  "’": "'",
-  "“": '"',
-  "”": '"',
+  "·": " ",
+  ...Object.fromEntries([..."‘’‚‛‹›ʼ′〈〉׳"].map((quote) => [quote, "'"])),
+  ...Object.fromEntries([..."“”„‟⹂«»「」『』《》〝〞〟״"].map((quote) => [quote, '"'])),
 };
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g");
 
+const DASHES = /[\p{Pd}\u2212]+/gu;
+const HANGUL = /[\u1100-\u11ff\uac00-\ud7a3]+/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** The form in which text is compared: without case, accents or differences of width. */
 export function normalize(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  if (!NON_ASCII.test(text)) return text.toLowerCase().replace(/--+/g, "-");
   return text
     .normalize("NFKD")
     .toLowerCase()
     .replace(IGNORED, "")
     .normalize("NFC")
     .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter)
+    .replace(DASHES, "-")
+    .replace(HANGUL, (hangul) => keystrokesOf(hangul))
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
     .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
-// A character with the marks that compose with it, so that it folds alone as it does in its word.
-const CLUSTER = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
+// A run of dashes, or a character with its marks: either normalizes alone as it does in its word.
+const CLUSTER =
+  /(?:[\p{Pd}\u2212]\p{Default_Ignorable_Code_Point}*)+|[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 const normalizedClusters = new Map<string, string>();
 
 type Span = readonly [start: number, end: number];
 
-/** Where the normalized `needle` occurs in `text`, in the offsets of `text` itself. */
-export function findSpans(text: string, needle: string): Span[] {
-  const haystack = needle && normalize(text);
-  let found = needle ? haystack.indexOf(needle) : -1;
-  if (found < 0) return [];
+/** Where the normalized `words` occur in `text`: in its own offsets, in order and never overlapping. */
+export function findSpans(text: string, words: readonly string[]): Span[] {
+  if (words.length === 0) return [];
+  const haystack = normalize(text);
+  const found: Span[] = [];
+  for (const word of words) {
+    for (let at = haystack.indexOf(word); at >= 0; at = haystack.indexOf(word, at + word.length)) {
+      found.push([at, at + word.length]);
+    }
+  }
 
-  const sources = NON_ASCII.test(text) ? sourceSpans(text) : [];
+  const sources = found.length > 0 && /[^\0-\x7f]|--/.test(text) ? sourceSpans(text) : [];
   const spans: Span[] = [];
-  for (; found >= 0; found = haystack.indexOf(needle, found + needle.length)) {
-    const last = found + needle.length - 1;
-    const start = Math.max(sources[found]?.[0] ?? found, spans.at(-1)?.[1] ?? 0);
-    const end = sources[last]?.[1] ?? last + 1;
+  for (const [from, to] of found.sort(([a], [b]) => a - b)) {
+    const start = Math.max(sources[from]?.[0] ?? from, spans.at(-1)?.[1] ?? 0);
+    const end = sources[to - 1]?.[1] ?? to;
     if (start < end) spans.push([start, end]);
   }
   return spans;

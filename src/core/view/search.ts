@@ -19,22 +19,26 @@ const notesKey = cachedKey((row) => LONG_NOTES.map((note) => row[note]).join("\n
 /** Calling one of these ahead of a search does that row's normalizing early. */
 export const SEARCH_KEYS = [headingKey, notesKey];
 
-export function toNeedle(query: string): string {
-  return normalize(query).trim();
+/** What a query asks for. Every word must occur, in any order. */
+export function wordsOf(query: string): readonly string[] {
+  return normalize(query).match(/\S+/g) ?? [];
 }
 
-export function matchesHeading(release: Release, needle: string): boolean {
-  return headingKey(release).includes(needle);
-}
-
-export function isMatch(release: Release, needle: string, includesNotes: boolean): boolean {
-  return matchesHeading(release, needle) || (includesNotes && notesKey(release).includes(needle));
+/** The words that the label, version and platform do not hold. */
+export function wordsBeyondHeading(release: Release, words: readonly string[]): string[] {
+  return words.filter((word) => !headingKey(release).includes(word));
 }
 
 export function searched(
   rows: readonly Release[],
-  needle: string,
+  words: readonly string[],
   includesNotes: boolean
 ): readonly Release[] {
-  return needle ? rows.filter((row) => isMatch(row, needle, includesNotes)) : rows;
+  return words.reduce(
+    (found, word) =>
+      found.filter(
+        (row) => headingKey(row).includes(word) || (includesNotes && notesKey(row).includes(word))
+      ),
+    rows
+  );
 }

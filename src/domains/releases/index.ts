@@ -3,6 +3,5 @@ export { DeleteDialog } from "./components/DeleteDialog";
 export { IncompleteTag } from "./components/IncompleteTag";
 export { InstantPicker } from "./components/InstantPicker";
 export { PriorityTag } from "./components/PriorityTag";
-export { StatusPill } from "./components/StatusPill";
 export { CHECKLIST_ICONS, STATUS_LOOKS } from "./components/looks";
 export { useToday } from "./hooks/useToday";

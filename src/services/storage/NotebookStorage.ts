@@ -6,12 +6,13 @@ import type { StorageBackend } from "./backend";
 import { keepCorruptCopy, removeCorruptCopies } from "./corruptCopies";
 import { decodeNotebook } from "./decode";
 import {
-  UNSAVED_KEY,
+  CORRUPT_PREFIX,
   PAGE_COUNT_KEY,
   pageIndexOf,
   partKey,
   RELEASES_KEY,
   SETTINGS_KEY,
+  UNSAVED_KEY,
 } from "./keys";
 import { paginate, type Page } from "./pages";
 
@@ -23,7 +24,7 @@ interface Reading {
   needsWrite: boolean;
 }
 
-const FIXED_KEYS = [RELEASES_KEY, PAGE_COUNT_KEY, SETTINGS_KEY, UNSAVED_KEY];
+const FIXED_KEYS = [RELEASES_KEY, PAGE_COUNT_KEY, SETTINGS_KEY];
 
 /** Reads and writes the notebook. It remembers what is stored, and takes one call at a time. */
 export class NotebookStorage {
@@ -35,8 +36,7 @@ export class NotebookStorage {
   /** Damaged text that must be copied before anything overwrites it. */
   private uncopied: string | null = null;
   private shouldRemoveCopies = false;
-  /** In a shared store, the texts last seen, by which another tab's writes are noticed. */
-  private seen = new Map<string, string>();
+  private hasCopy = false;
 
   constructor(
     private readonly backend: StorageBackend,
@@ -55,49 +55,88 @@ export class NotebookStorage {
     }
   }
 
-  /** What another tab has stored since this one last read or wrote, and what it was before. */
-  async readOutsideChange(): Promise<(Reading & { base: Notebook }) | null> {
-    if (!this.backend.isShared || this.lock) return null;
-    const texts = await this.readTexts();
-    const isSame =
-      texts.size === this.seen.size &&
-      [...texts].every(([key, text]) => this.seen.get(key) === text);
-    return isSame ? null : { base: this.stored, ...this.accept(texts) };
+  /** Where the copies of damaged text stand. */
+  get copyState(): { hasCorruptCopy: boolean; isCopyPending: boolean } {
+    return { hasCorruptCopy: this.hasCopy, isCopyPending: this.uncopied !== null };
   }
 
-  /** Makes the next write remove every corrupt copy, and make no new one. */
-  forgetDamage(): void {
+  /** Whether all of `notebook` is stored. */
+  holds({ releases, settings, unsaved }: Notebook): boolean {
+    const { stored } = this;
+    return (
+      releases === stored.releases && settings === stored.settings && unsaved === stored.unsaved
+    );
+  }
+
+  stopWriting(lock: WriteLock): void {
+    this.lock = lock;
+  }
+
+  /** Lets the next write replace damaged text that has not been copied. */
+  skipCopy(): void {
     this.uncopied = null;
+  }
+
+  /** Makes the next write remove every corrupt copy. */
+  dropCopies(): void {
     this.shouldRemoveCopies = true;
   }
 
-  /** Writes the parts that changed. Drafts go last, so one is removed only after its row is safe. */
-  async write({ releases, settings, unsaved }: Notebook): Promise<void> {
-    if (this.lock) throw new Error(`The notebook is locked: ${this.lock}`);
+  /** Writes the parts that changed. Unsaved text goes last, so it leaves only after its row is safe. */
+  async write(notebook: Notebook): Promise<void> {
+    if (this.lock) {
+      if (this.holds(notebook)) return;
+      throw new Error(`The notebook is locked: ${this.lock}`);
+    }
+    const { releases, settings, unsaved } = notebook;
+    const { values } = this.backend;
 
-    if (this.uncopied !== null) {
-      await keepCorruptCopy(this.backend, this.uncopied);
-      this.uncopied = null;
+    await this.writeCopies();
+    if (releases !== this.stored.releases || !this.pages) {
+      await this.writeReleases(releases).catch((error) => this.writeOverUnsaved(notebook, error));
     }
-    if (this.shouldRemoveCopies) {
-      await removeCorruptCopies(this.backend);
-      this.shouldRemoveCopies = false;
-    }
-    if (releases !== this.stored.releases || !this.pages) await this.writeReleases(releases);
     if (this.pages) await this.removePagesFrom(this.pages.length);
     if (settings !== this.stored.settings || !this.hasSettings) {
-      await this.set([[SETTINGS_KEY, JSON.stringify(settings)]]);
+      await values.multiSet([[SETTINGS_KEY, JSON.stringify(settings)]]);
       this.stored = { ...this.stored, settings };
       this.hasSettings = true;
     }
     if (unsaved !== this.stored.unsaved) {
-      if (unsaved.length > 0) await this.set([[UNSAVED_KEY, JSON.stringify(unsaved)]]);
-      else await this.remove([UNSAVED_KEY]);
+      if (unsaved.length > 0) await values.multiSet([[UNSAVED_KEY, JSON.stringify(unsaved)]]);
+      else await values.multiRemove([UNSAVED_KEY]);
       this.stored = { ...this.stored, unsaved };
     }
   }
 
-  private async writeReleases(releases: readonly Release[]): Promise<void> {
+  private async writeCopies(): Promise<void> {
+    if (this.shouldRemoveCopies) {
+      await removeCorruptCopies(this.backend);
+      this.shouldRemoveCopies = this.hasCopy = false;
+    }
+    if (this.uncopied !== null) {
+      await keepCorruptCopy(this.backend, this.uncopied);
+      this.uncopied = null;
+      this.hasCopy = true;
+    }
+  }
+
+  /** Gives releases that did not fit the room of the unsaved text that they replace. */
+  private async writeOverUnsaved({ releases, unsaved }: Notebook, failure: unknown): Promise<void> {
+    const earlier = this.stored.unsaved;
+    const kept = earlier.filter(({ id }) => unsaved.some((item) => item.id === id));
+    if (kept.length === earlier.length) throw failure;
+    try {
+      await this.writeReleases(releases, [[UNSAVED_KEY, JSON.stringify(kept)]]);
+    } catch (error) {
+      await this.backend.values.multiSet([[UNSAVED_KEY, JSON.stringify(earlier)]]);
+      throw error;
+    }
+  }
+
+  private async writeReleases(
+    releases: readonly Release[],
+    first: [string, string][] = []
+  ): Promise<void> {
     const pages = paginate(releases, this.pages ?? [], this.backend.valueLimit);
     const entries = pages.flatMap(({ text }, at): [string, string][] =>
       text === undefined ? [] : [[partKey(RELEASES_KEY, at), text]]
@@ -105,7 +144,7 @@ export class NotebookStorage {
     // A transaction cannot remove keys, so it empties the pages that are no longer needed.
     for (const key of this.pageKeysFrom(pages.length)) entries.push([key, "[]"]);
     if (pages.length > 1 || this.pageCount > 1) entries.push([PAGE_COUNT_KEY, `${pages.length}`]);
-    if (entries.length > 0) await this.set(entries);
+    if (entries.length > 0) await this.backend.values.multiSet([...first, ...entries]);
 
     this.stored = { ...this.stored, releases };
     this.pages = pages.map(({ rows, length }) => ({ rows, length }));
@@ -115,7 +154,7 @@ export class NotebookStorage {
   private async removePagesFrom(count: number): Promise<void> {
     const keys = this.pageKeysFrom(count);
     if (keys.length === 0) return;
-    await this.remove(count > 1 ? keys : [...keys, PAGE_COUNT_KEY]);
+    await this.backend.values.multiRemove(count > 1 ? keys : [...keys, PAGE_COUNT_KEY]);
     this.pageCount = count;
   }
 
@@ -131,7 +170,6 @@ export class NotebookStorage {
     this.pages = pages;
     this.pageCount = pageCount;
     this.hasSettings = texts.has(SETTINGS_KEY);
-    if (this.backend.isShared) this.seen = texts;
 
     if (notebook.settings.schemaVersion > SCHEMA_VERSION) {
       this.lock = "newerVersion";
@@ -145,23 +183,15 @@ export class NotebookStorage {
     const listed = await this.backend.values.getAllKeys();
     const keys = new Set([...FIXED_KEYS, ...listed.filter((key) => pageIndexOf(key) > 0)]);
     const texts = new Map<string, string>();
-    await Promise.all(
-      [...keys].map(async (key) => {
-        const text = await this.backend.values.getItem(key);
-        if (text !== null) texts.set(key, text);
-        else if (listed.includes(key)) throw new Error(`${key} exists but could not be read`);
-      })
-    );
+    const read = async (key: string): Promise<void> => {
+      const text = await this.backend.values.getItem(key);
+      if (text !== null) texts.set(key, text);
+      else if (listed.includes(key)) throw new Error(`${key} exists but could not be read`);
+    };
+    await Promise.all([...keys].map(read));
+    // Unsaved text that cannot be read is no reason to lock the releases.
+    await read(UNSAVED_KEY).catch(() => {});
+    this.hasCopy = listed.some((key) => key.startsWith(CORRUPT_PREFIX));
     return texts;
-  }
-
-  private async set(entries: [key: string, text: string][]): Promise<void> {
-    await this.backend.values.multiSet(entries);
-    if (this.backend.isShared) for (const [key, text] of entries) this.seen.set(key, text);
-  }
-
-  private async remove(keys: string[]): Promise<void> {
-    await this.backend.values.multiRemove(keys);
-    for (const key of keys) this.seen.delete(key);
   }
 }

@@ -6,8 +6,6 @@ export interface StorageBackend {
   values: Pick<typeof AsyncStorage, "getAllKeys" | "getItem" | "multiSet" | "multiRemove">;
   /** The most UTF-16 units that one value may hold. */
   valueLimit: number;
-  /** Whether others, such as browser tabs, write to it too. */
-  isShared: boolean;
 }
 
 export const deviceBackend: StorageBackend = {
@@ -15,5 +13,4 @@ export const deviceBackend: StorageBackend = {
   // Android saves a value over 2 MB and then cannot read it. Only there is multiSet a transaction,
   // so the other platforms are safer with a single value.
   valueLimit: Platform.OS === "android" ? 300_000 : Infinity,
-  isShared: Platform.OS === "web",
 };

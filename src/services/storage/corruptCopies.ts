@@ -25,6 +25,20 @@ export async function keepCorruptCopy(backend: StorageBackend, rawText: string):
   await backend.values.multiSet(parts.map((part, at) => [partKey(key, at), part]));
 }
 
+/** Every copy, the oldest first, with an empty line between them. */
+export async function readCorruptCopies(backend: StorageBackend): Promise<string> {
+  const keys = await copyKeys(backend);
+  const copies: string[] = [];
+  for (const key of keys.filter((each) => !each.includes(".", CORRUPT_PREFIX.length)).sort()) {
+    let copy = "";
+    for (let at = 0; keys.includes(partKey(key, at)); at++) {
+      copy += await backend.values.getItem(partKey(key, at));
+    }
+    copies.push(copy);
+  }
+  return copies.join("\n\n");
+}
+
 export async function removeCorruptCopies(backend: StorageBackend): Promise<void> {
   const keys = await copyKeys(backend);
   if (keys.length > 0) await backend.values.multiRemove(keys);

@@ -44,7 +44,7 @@ export function decodeNotebook(texts: ReadonlyMap<string, string>, newId: () => 
     notebook: {
       releases: rows,
       settings: readSettings(readJson(texts.get(SETTINGS_KEY))),
-      // Most launches have no draft, and then never load its schema.
+      // Most launches have no unsaved text, and then never load its schema.
       unsaved: texts.has(UNSAVED_KEY) ? readUnsaved(readJson(texts.get(UNSAVED_KEY))) : [],
     },
     // A row that was repaired is a new object, so its page counts as changed at the next write.

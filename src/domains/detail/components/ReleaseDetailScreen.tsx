@@ -1,37 +1,36 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { ButtonRow } from "@/components/layout/ButtonRow";
 import { ScrollingColumn } from "@/components/layout/ScrollingColumn";
 import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
+import { findRelease } from "@/core/notebook/notebook";
 import { LONG_NOTES, type LongNote } from "@/core/release/fields";
+import { versionAndPlatform } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
-import { longTime } from "@/core/release/times";
 import { QuickChangeSheet } from "@/domains/editing";
-import { DeleteDialog } from "@/domains/releases";
+import { DeleteDialog, useToday } from "@/domains/releases";
 import { BackButton } from "@/navigation/BackButton";
 import { MissingReleaseScreen } from "@/navigation/MissingReleaseScreen";
-import { SaveNotice } from "@/navigation/SaveNotice";
 import { ScreenFrame } from "@/navigation/ScreenFrame";
 import { useRoutes } from "@/navigation/useRoutes";
-import { findRelease, useNotebook } from "@/store/state";
-import { withCommas } from "@/utils/text";
+import { useNotebook } from "@/store/state";
 
 import { useWalk } from "../hooks/useWalk";
 
+import { DetailBar } from "./DetailBar";
 import { NoteCard } from "./NoteCard";
 import { SummaryCard } from "./SummaryCard";
-import { WalkBar } from "./WalkBar";
+
+/** A walk replaces the release in place, so that one Back returns to the list. */
+const walkTo = (id: string): void => router.setParams({ id });
 
 export function ReleaseDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const current = useNotebook((state) => findRelease(state, id));
-  // A release that is deleted here stays in sight while the screen slides away.
+  // A release that is deleted here stays in sight until the screen has moved on.
   const [deleted, setDeleted] = useState<Release>();
-  const release = current ?? deleted;
+  const release = current ?? (deleted?.id === id ? deleted : undefined);
   return release ? <Detail release={release} onDeleted={setDeleted} /> : <MissingReleaseScreen />;
 }
 
@@ -44,15 +43,25 @@ function Detail({ release, onDeleted }: DetailProps): ReactNode {
   const { id } = release;
   const { back, openEditor } = useRoutes();
   const walk = useWalk(id);
+  const today = useToday();
+  const [isNameCut, setIsNameCut] = useState(false);
   const [prompt, setPrompt] = useState<LongNote | "delete">();
   const closePrompt = (): void => setPrompt(undefined);
+
+  const moveOn = (): void => {
+    onDeleted(release);
+    const neighbourId = walk?.nextId ?? walk?.previousId;
+    if (neighbourId) walkTo(neighbourId);
+    else back();
+  };
 
   return (
     <ScreenFrame
       titleBar={
         <TitleBar
-          title="Release"
-          subtitle={walk && `${withCommas(walk.position)} of ${withCommas(walk.length)}`}
+          title={release.label}
+          subtitle={versionAndPlatform(release)}
+          onCutChange={setIsNameCut}
           leading={<BackButton />}
           trailing={
             <Button
@@ -64,68 +73,35 @@ function Detail({ release, onDeleted }: DetailProps): ReactNode {
           }
         />
       }
-      bottomBar={walk && <WalkBar walk={walk} />}
+      bottomBar={
+        <DetailBar
+          walk={walk}
+          onWalk={walkTo}
+          onDuplicate={() => openEditor({ release: id, as: "duplicate" })}
+          onStartNext={() => openEditor({ release: id, as: "next", focus: "versionNote" })}
+          onDelete={() => setPrompt("delete")}
+        />
+      }
     >
-      <ScrollingColumn topic={id}>
-        <SaveNotice />
-        <SummaryCard release={release} />
+      <ScrollingColumn topic={id} holdsCards>
+        <SummaryCard release={release} showsName={isNameCut} />
         {LONG_NOTES.map((note) => (
           <NoteCard
             key={note}
+            releaseId={id}
             note={note}
             text={release[note]}
+            today={today}
             onEdit={() => openEditor({ release: id, focus: note })}
-            onAddLine={() => setPrompt(note)}
+            onAdd={setPrompt}
           />
         ))}
-        <ButtonRow>
-          <Button
-            fills
-            icon="copy-outline"
-            title="Duplicate"
-            onPress={() => openEditor({ release: id, as: "duplicate" })}
-            testID="duplicate"
-          />
-          <Button
-            fills
-            icon="play-forward-outline"
-            title="Start next release"
-            onPress={() => openEditor({ release: id, as: "next", focus: "versionNote" })}
-            testID="start-next"
-          />
-          <Button
-            fills
-            kind="dangerOutline"
-            icon="trash-outline"
-            title="Delete"
-            onPress={() => setPrompt("delete")}
-            testID="delete"
-          />
-        </ButtonRow>
-        <View style={styles.times}>
-          <Text variant="caption" color="secondary">
-            Created {longTime(release.createdAt)}
-          </Text>
-          <Text variant="caption" color="secondary">
-            Updated {longTime(release.updatedAt)}
-          </Text>
-        </View>
       </ScrollingColumn>
       {prompt === "delete" ? (
-        <DeleteDialog
-          ids={[id]}
-          onDismiss={closePrompt}
-          onDeleted={() => {
-            onDeleted(release);
-            closePrompt();
-            back();
-          }}
-        />
+        <DeleteDialog ids={[id]} onDeleted={moveOn} onClosed={closePrompt} />
       ) : (
-        prompt && <QuickChangeSheet release={release} note={prompt} onClose={closePrompt} />
+        prompt && <QuickChangeSheet release={release} note={prompt} onClosed={closePrompt} />
       )}
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ times: { alignItems: "center" } });

@@ -6,36 +6,47 @@ import { Text } from "@/components/ui/Text";
 import { versionAndPlatform } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { isReadyButIncomplete } from "@/core/release/rules";
+import { longTime } from "@/core/release/times";
 import { IncompleteTag, InstantPicker, PriorityTag } from "@/domains/releases";
 import { flexRow, spacing } from "@/theme/tokens";
 
-export function SummaryCard({ release }: { release: Release }): ReactNode {
+interface SummaryCardProps {
+  release: Release;
+  /** For a name that the title bar has to cut. */
+  showsName: boolean;
+}
+
+export function SummaryCard({ release, showsName }: SummaryCardProps): ReactNode {
+  const version = versionAndPlatform(release);
   return (
-    <Card>
-      <View style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="title" selectable>
-          {release.label}
-        </Text>
-        <View style={styles.facts}>
-          <PriorityTag priority={release.priority} />
-          <Text variant="small" color="secondary" selectable style={styles.version}>
-            {versionAndPlatform(release)}
+    <Card style={styles.card}>
+      {showsName && (
+        <View testID="whole-name">
+          <Text variant="heading" selectable>
+            {release.label}
           </Text>
-        </View>
-      </View>
-      <InstantPicker release={release} field="status" />
-      <InstantPicker release={release} field="checklistState" />
-      {isReadyButIncomplete(release) && (
-        <View style={styles.facts}>
-          <IncompleteTag />
+          {version !== "" && (
+            <Text variant="small" color="secondary" selectable>
+              {version}
+            </Text>
+          )}
         </View>
       )}
+      <InstantPicker release={release} field="status" />
+      <InstantPicker release={release} field="checklistState" />
+      <View style={styles.facts}>
+        <PriorityTag priority={release.priority} />
+        {isReadyButIncomplete(release) && <IncompleteTag />}
+        <Text variant="caption" color="secondary" style={styles.times}>
+          {`Created ${longTime(release.createdAt)}\nUpdated ${longTime(release.updatedAt)}`}
+        </Text>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.sm },
+  card: { gap: 6, paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 6 },
   facts: { ...flexRow, flexWrap: "wrap", gap: spacing.sm },
-  version: { flexShrink: 1 },
+  times: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
 });

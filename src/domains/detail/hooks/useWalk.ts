@@ -18,7 +18,7 @@ export function useWalk(id: string): Walk | undefined {
   const [opened] = useState(() => ({ releases, rows: selectListedRows(getState()) }));
   const rows = releases === opened.releases ? opened.rows : refreshed(opened.rows, releases);
   const index = rows.findIndex((row) => row.id === id);
-  if (index < 0) return undefined;
+  if (index < 0 || rows.length === 1) return undefined;
   return {
     position: index + 1,
     length: rows.length,

@@ -1,83 +1,59 @@
 import type { ReactNode } from "react";
-import { Controller, useFormState, type Control } from "react-hook-form";
+import { useFormState, type Control } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { Notice } from "@/components/feedback/Notice";
+import { ConfirmDialog } from "@/components/feedback/ConfirmDialog";
 import { ScrollingColumn } from "@/components/layout/ScrollingColumn";
 import { TitleBar } from "@/components/layout/TitleBar";
 import { Button } from "@/components/ui/Button";
-import type { UnsavedEdit } from "@/core/notebook/unsaved";
-import { LONG_NOTES, type Note } from "@/core/release/fields";
+import type { OpenedEdit } from "@/core/notebook/editing";
+import { findRelease } from "@/core/notebook/notebook";
+import type { Note } from "@/core/release/fields";
 import type { ReleaseFields } from "@/core/release/release";
-import { ChoicePicker } from "@/domains/releases";
 import { ScreenFrame } from "@/navigation/ScreenFrame";
-import { findRelease, useNotebook } from "@/store/state";
+import { useNotebook } from "@/store/state";
 import { spacing } from "@/theme/tokens";
 
 import { useEditor } from "../hooks/useEditor";
 
-import { DiscardDialog } from "./DiscardDialog";
-import { NoteField } from "./NoteField";
+import { DISCARD_QUESTION } from "./discardQuestion";
+import { EditorFields } from "./EditorFields";
+import { ResumeNotice } from "./ResumeNotice";
 
-const CHOICES = ["priority", "checklistState", "status"] as const;
-
-interface EditorFormProps {
-  draft: UnsavedEdit;
+interface EditorFormProps extends OpenedEdit {
   focusedNote: Note | undefined;
+  /** Whether the toast after saving names the release and offers Open. */
+  offersOpen: boolean;
 }
 
-export function EditorForm({ draft, focusedNote }: EditorFormProps): ReactNode {
-  const { control, focus, isAsking, save, cancel, discard, keepEditing } = useEditor(draft);
-  const isEditing = useNotebook(
-    (state) => !!draft.releaseId && !!findRelease(state, draft.releaseId)
-  );
-
-  const field = (name: Note, next?: Note): ReactNode => (
-    <NoteField
-      key={name}
-      control={control}
-      name={name}
-      autoFocus={name === focusedNote}
-      onNext={next && (() => focus(next))}
-    />
-  );
+export function EditorForm({
+  edit,
+  conflicts,
+  focusedNote,
+  offersOpen,
+}: EditorFormProps): ReactNode {
+  const { control, isAsking, save, cancel, discard, stopAsking } = useEditor(edit, offersOpen);
+  const isStored = useNotebook((state) => !!edit.releaseId && !!findRelease(state, edit.releaseId));
 
   return (
     <ScreenFrame
       titleBar={
         <TitleBar
-          title={isEditing ? "Edit release" : "New release"}
+          title={isStored ? "Edit release" : "New release"}
           leading={<Button kind="plain" title="Cancel" onPress={cancel} testID="cancel" />}
           trailing={<SaveControl control={control} onSave={save} />}
         />
       }
     >
       <ScrollingColumn>
-        {draft.releaseId !== null && !isEditing && (
-          <Notice
-            tone="info"
-            title="This release has been deleted"
-            detail="Save adds this text as a new release."
-          />
-        )}
-        {field("label", "versionNote")}
-        <View style={styles.pair}>
-          <View style={styles.half}>{field("versionNote", "platformNote")}</View>
-          <View style={styles.half}>{field("platformNote", "riskNote")}</View>
-        </View>
-        {CHOICES.map((name) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field: { value, onChange } }) => (
-              <ChoicePicker field={name} value={value} onPick={onChange} />
-            )}
-          />
-        ))}
-        {LONG_NOTES.map((name) => field(name))}
+        <ResumeNotice
+          edit={edit}
+          conflicts={conflicts}
+          isDeleted={edit.releaseId !== null && !isStored}
+        />
+        <EditorFields control={control} edit={edit} focusedNote={focusedNote} />
       </ScrollingColumn>
-      {isAsking && <DiscardDialog onDiscard={discard} onKeep={keepEditing} />}
+      {isAsking && <ConfirmDialog {...DISCARD_QUESTION} onAccept={discard} onClosed={stopAsking} />}
     </ScreenFrame>
   );
 }
@@ -96,8 +72,4 @@ function SaveControl({ control, onSave }: SaveControlProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: spacing.md },
-  half: { flex: 1 },
-  save: { marginRight: spacing.sm },
-});
+const styles = StyleSheet.create({ save: { marginRight: spacing.sm } });

@@ -1,67 +1,68 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode, Ref, RefObject } from "react";
 import { useController, type Control } from "react-hook-form";
 
-import { TextField } from "@/components/ui/TextField";
-import { LONG_NOTES, NOTE_LIMITS, type Note } from "@/core/release/fields";
-import { fitEdit } from "@/core/release/fitEdit";
+import { TextField, type Focusable } from "@/components/ui/TextField";
+import type { UnsavedEdit } from "@/core/notebook/unsaved";
+import { isLongNote, NOTE_LIMITS, type Note } from "@/core/release/fields";
 import { FIELD_NAMES } from "@/core/release/names";
 import type { ReleaseFields } from "@/core/release/release";
-import { counted } from "@/utils/text";
+import { limitOf } from "@/core/release/rules";
 
-interface NoteFieldProps {
+const PLACEHOLDERS: Record<Note, string> = {
+  label: "What you call this release",
+  versionNote: "2.4.0",
+  platformNote: "iOS, Android",
+  riskNote: "What could stop this release",
+  shipNote: "How it goes out. Start a line with [ ] to make a step to tick",
+  followUpNote: "What is left for afterwards. [ ] makes a step here too",
+};
+
+export interface FormProps {
   control: Control<ReleaseFields>;
-  name: Note;
-  autoFocus: boolean;
-  /** Moves on from a single-line field. */
-  onNext?: () => void;
+  edit: UnsavedEdit;
+  focusedNote: Note | undefined;
 }
 
-export function NoteField({ control, name, autoFocus, onNext }: NoteFieldProps): ReactNode {
+interface NoteFieldProps extends FormProps {
+  name: Note;
+  ref?: Ref<Focusable>;
+  /** Where Enter goes from a single-line field. */
+  nextRef?: RefObject<Focusable | null>;
+}
+
+export function NoteField({
+  control,
+  edit,
+  focusedNote,
+  name,
+  ref,
+  nextRef,
+}: NoteFieldProps): ReactNode {
   const {
-    field: { value, onChange, onBlur, ref },
+    field: { value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  const [remark, setRemark] = useState<string>();
-  // Notes grow at the end, but browsers and Android put a new caret at the start.
-  const [caret, setCaret] = useState(autoFocus ? { start: value.length } : undefined);
-  const limit = NOTE_LIMITS[name];
-  const isLong = LONG_NOTES.some((note) => note === name);
-
-  // `maxLength` would cut a paste without a word, and could cut it inside an emoji.
-  const change = (typed: string): void => {
-    const fitted = fitEdit(value, typed, limit);
-    setCaret(undefined);
-    setRemark(limitRemark(typed.length, fitted.length, limit));
-    onChange(fitted);
-  };
-
+  const isLong = isLongNote(name);
   return (
     <TextField
       ref={ref}
       label={FIELD_NAMES[name]}
+      placeholder={PLACEHOLDERS[name]}
       value={value}
-      onChangeText={change}
+      // Android cuts a value to its input's limit, and a stored or merged note may be longer.
+      maxLength={Math.max(limitOf(edit.initial, name), edit.values[name].length)}
+      onChangeText={onChange}
       onBlur={onBlur}
-      autoFocus={autoFocus}
-      selection={caret}
-      onSelectionChange={() => setCaret(undefined)}
+      autoFocus={name === focusedNote}
       multiline={isLong}
       scrollEnabled={false}
       autoCapitalize={name === "label" || isLong ? "sentences" : "none"}
       autoCorrect={isLong}
-      enterKeyHint={onNext && "next"}
-      submitBehavior={onNext && "submit"}
-      onSubmitEditing={onNext}
-      counter={`${value.length} / ${limit}`}
+      enterKeyHint={nextRef && "next"}
+      onEnter={nextRef && (() => nextRef.current?.focus())}
+      counter={`${value.length} / ${NOTE_LIMITS[name]}`}
       error={error?.message}
-      remark={remark}
       testID={`field-${name}`}
     />
   );
-}
-
-function limitRemark(typed: number, kept: number, limit: number): string | undefined {
-  if (typed < limit) return undefined;
-  const reached = `Limit of ${counted(limit, "character")} reached.`;
-  return kept < typed ? `${reached} ${counted(typed - kept, "character")} did not fit.` : reached;
 }

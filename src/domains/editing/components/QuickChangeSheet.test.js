@@ -1,6 +1,7 @@
 import {
   doubleTap,
   find,
+  fire,
   has,
   launch,
   screen,
@@ -19,7 +20,7 @@ test("two taps set any status, and close the sheet", async () => {
   await tap("pick-status-ready");
   expect(has("pick-status-ready")).toBe(false);
   expect(stored()[0].status).toBe("ready");
-  expect(toast()).toHaveTextContent(/Release 0: Ready/);
+  expect(toast()).toHaveTextContent(/Status set to Ready.*Release 0 · 2\.4 · iOS/);
 });
 
 test("checklist state and priority keep the sheet open, with Undo in reach", async () => {
@@ -55,6 +56,21 @@ test("a line that does not fit is refused with the room left, and its text stays
   await type("line-input", "12345");
   await tap("line-save");
   expect(stored()[0].followUpNote).toHaveLength(2000);
+});
+
+test("Step turns a pasted list into steps, once, and stays open for more", async () => {
+  await launch(rows({}));
+  await tap("release-row-r0", "add-line-shipNote");
+  expect(find("line-kind-line")).toBeChecked();
+  await tap("line-kind-step");
+  await type("line-input", "Tag\n\n- [x] Push");
+  await doubleTap("line-save");
+  expect(toast()).toHaveTextContent(/2 steps added to ship note/);
+  expect(find("line-input")).toHaveDisplayValue("");
+
+  await type("line-input", "Tell");
+  await fire(find("line-input"), "submitEditing");
+  expect(stored()[0].shipNote).toBe("- [ ] Tag\n- [x] Push\n- [ ] Tell");
 });
 
 test("closing the sheet over a typed line asks first", async () => {

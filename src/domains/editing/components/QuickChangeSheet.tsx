@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Sheet } from "@/components/feedback/Sheet";
+import { useOverlay } from "@/components/feedback/useOverlay";
+import { ButtonRow } from "@/components/layout/ButtonRow";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Labelled } from "@/components/ui/Labelled";
@@ -11,62 +13,85 @@ import { FIELD_NAMES, SHORT_NOTE_NAMES, versionAndPlatform } from "@/core/releas
 import type { Release } from "@/core/release/release";
 import { InstantPicker } from "@/domains/releases";
 import { ToastOutlet } from "@/navigation/ToastOutlet";
-import { radius, spacing } from "@/theme/tokens";
+import { useLeaveGuard } from "@/navigation/useLeaveGuard";
+import { discardUnsaved } from "@/store/unsavedActions";
+import { radius } from "@/theme/tokens";
+import { isBlank } from "@/utils/text";
 
 import { useLineComposer } from "../hooks/useLineComposer";
 
+import { DISCARD_QUESTION } from "./discardQuestion";
 import { LineForm } from "./LineForm";
 
 interface QuickChangeSheetProps {
   release: Release;
-  /** Opens straight on a new line for this note. */
+  /** Opens straight on Add for this note. */
   note?: LongNote;
-  onClose: () => void;
+  onClosed: () => void;
 }
 
-/** One-tap changes to a release, and a dated line for one of its long notes. */
-export function QuickChangeSheet({ release, note, onClose }: QuickChangeSheetProps): ReactNode {
-  const [field, setField] = useState(note);
-  const composer = useLineComposer(release, onClose);
+/** One-tap changes to a release, and Add for its long notes. */
+export function QuickChangeSheet({ release, note, onClosed }: QuickChangeSheetProps): ReactNode {
+  const control = useOverlay(onClosed);
+  const { line, start, change } = useLineComposer(release.id, note);
+  const [isAsking, setIsAsking] = useState(false);
+  const hasText = !!line && !isBlank(line.text);
+  const ask = (): void => setIsAsking(true);
+  const close = (): void => control.close();
+  useLeaveGuard(hasText, ask);
+
   return (
     <Sheet
+      control={control}
       title={release.label}
       subtitle={versionAndPlatform(release)}
-      above={!field && <ToastOutlet />}
-      onClose={composer.requestClose}
+      above={<ToastOutlet />}
+      question={
+        isAsking && line
+          ? {
+              ...DISCARD_QUESTION,
+              onAccept: () => control.close(() => discardUnsaved(line.id)),
+              onDismiss: () => setIsAsking(false),
+            }
+          : undefined
+      }
+      onRequestClose={hasText ? ask : close}
     >
-      {field ? (
-        <LineForm composer={composer} field={field} />
+      {line ? (
+        <LineForm release={release} line={line} onChange={change} onDone={close} />
       ) : (
         <>
-          <InstantPicker release={release} field="status" onPicked={onClose} />
+          <InstantPicker release={release} field="status" onPicked={close} />
           <InstantPicker release={release} field="checklistState" />
           <InstantPicker release={release} field="priority" />
-          <Labelled label="Add line">
-            <View style={styles.notes}>
-              {LONG_NOTES.map((name) => (
-                <Chip
-                  key={name}
-                  label={`Add line to ${FIELD_NAMES[name].toLowerCase()}`}
-                  onPress={() => setField(name)}
-                  testID={`add-line-${name}`}
-                  style={styles.note}
-                >
-                  <Icon name="add" color="primary" />
-                  <Text variant="label" color="primary">
-                    {SHORT_NOTE_NAMES[name]}
-                  </Text>
-                </Chip>
-              ))}
-            </View>
-          </Labelled>
+          <NoteChoice onChoose={start} />
         </>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  notes: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  note: { flexGrow: 1, borderRadius: radius.control },
-});
+function NoteChoice({ onChoose }: { onChoose: (note: LongNote) => void }): ReactNode {
+  return (
+    <Labelled label="Add line">
+      <ButtonRow>
+        {LONG_NOTES.map((note) => (
+          <Chip
+            key={note}
+            label={`Add to ${FIELD_NAMES[note].toLowerCase()}`}
+            onPress={() => onChoose(note)}
+            testID={`add-line-${note}`}
+            style={styles.note}
+          >
+            <Icon name="add" color="primary" />
+            <Text variant="label" color="primary">
+              {SHORT_NOTE_NAMES[note]}
+            </Text>
+          </Chip>
+        ))}
+      </ButtonRow>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ note: { flexGrow: 1, borderRadius: radius.control } });

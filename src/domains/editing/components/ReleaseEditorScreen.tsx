@@ -1,18 +1,20 @@
-import { useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { editFor } from "@/core/notebook/editing";
 import type { EditorLink } from "@/core/notebook/editorLink";
 import { MissingReleaseScreen } from "@/navigation/MissingReleaseScreen";
 import { newId } from "@/services/ids";
-import { getState } from "@/store/state";
+import { getState, useNotebook } from "@/store/state";
 
 import { EditorForm } from "./EditorForm";
 
 export function ReleaseEditorScreen(): ReactNode {
   const link = useLocalSearchParams<EditorLink>();
-  const [draft] = useState(() => editFor(link.draft ?? newId(), link, getState()));
-  if (!draft) return <MissingReleaseScreen />;
-  const focus = link.focus ?? (draft.values.label === "" ? "label" : undefined);
-  return <EditorForm draft={draft} focusedNote={focus} />;
+  const isUnreadable = useNotebook((state) => state.lock === "unreadable");
+  const [opened] = useState(() => editFor(link.unsaved ?? newId(), link, getState()));
+  if (isUnreadable) return <Redirect href="/" />;
+  if (!opened) return <MissingReleaseScreen />;
+  const focus = link.focus ?? (opened.edit.values.label === "" ? "label" : undefined);
+  return <EditorForm {...opened} focusedNote={focus} offersOpen={!!link.as} />;
 }

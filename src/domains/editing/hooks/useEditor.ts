@@ -1,74 +1,81 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect, useRef, useState } from "react";
-import { useForm, type Control, type Resolver } from "react-hook-form";
+import { useForm, type Control } from "react-hook-form";
 
 import type { UnsavedEdit } from "@/core/notebook/unsaved";
-import type { Note } from "@/core/release/fields";
-import { editorFormSchema } from "@/core/release/form";
+import { LONG_NOTES } from "@/core/release/fields";
+import { formSchemaFor } from "@/core/release/form";
 import type { ReleaseFields } from "@/core/release/release";
+import { sameFields } from "@/core/release/rules";
 import { useLeaveGuard } from "@/navigation/useLeaveGuard";
 import { useRoutes } from "@/navigation/useRoutes";
-import { discardUnsaved, keepUnsaved, saveEdit } from "@/store/editorActions";
+import { saveEdit } from "@/store/editorActions";
 import { useNotebook } from "@/store/state";
+import { endToast } from "@/store/toasts";
+import { discardUnsaved, keepUnsaved } from "@/store/unsavedActions";
 
-const resolver = standardSchemaResolver(editorFormSchema) as Resolver<ReleaseFields>;
+import { useOpenForm } from "./useOpenForm";
 
 interface Editor {
   control: Control<ReleaseFields>;
-  focus: (field: Note) => void;
+
   /** Whether "Discard changes?" is being asked. */
   isAsking: boolean;
   save: () => void;
   cancel: () => void;
   discard: () => void;
-  keepEditing: () => void;
+  stopAsking: () => void;
 }
 
-/** The form, its stored draft and the ways out. */
-export function useEditor(draft: UnsavedEdit): Editor {
-  const { control, handleSubmit, setFocus, subscribe } = useForm<ReleaseFields>({
-    defaultValues: draft.values,
+/** The form, the stored copy of its unsaved text, and the ways out. */
+export function useEditor(edit: UnsavedEdit, offersOpen: boolean): Editor {
+  const { control, handleSubmit, subscribe, trigger } = useForm<ReleaseFields>({
+    defaultValues: edit.values,
     mode: "all",
-    resolver,
+    resolver: standardSchemaResolver(formSchemaFor(edit.initial)),
   });
   const { back } = useRoutes();
   const [isAsking, setIsAsking] = useState(false);
   // State arrives a render too late for a second tap, or for a keystroke during the way out.
   const isFinished = useRef(false);
-  const hasChanges = useNotebook((state) => state.unsaved.some(({ id }) => id === draft.id));
+  const hasChanges = useNotebook((state) => state.unsaved.some(({ id }) => id === edit.id));
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => {
-          if (!isFinished.current) keepUnsaved({ ...draft, values: { ...values } });
-        },
-      }),
-    [subscribe, draft]
-  );
+  useOpenForm(edit.id);
+  useLeaveGuard(hasChanges, () => setIsAsking(true), isFinished);
 
-  useLeaveGuard(hasChanges, isFinished, () => setIsAsking(true));
+  useEffect(() => {
+    // An Undo would change the release beneath the form.
+    endToast("latest");
+    // A merge may have left nothing to save, or a note that is too long.
+    if (sameFields(edit.values, edit.initial)) discardUnsaved(edit.id);
+    else void trigger(LONG_NOTES);
+
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        if (!isFinished.current) keepUnsaved({ ...edit, values: { ...values } });
+      },
+    });
+  }, [subscribe, trigger, edit]);
 
   const finish = (): void => {
     isFinished.current = true;
-    setIsAsking(false);
     back();
   };
 
   return {
     control,
-    focus: setFocus,
+
     isAsking,
     save: () =>
       void handleSubmit((fields) => {
-        if (!isFinished.current && saveEdit(draft, fields)) finish();
+        if (!isFinished.current && saveEdit(edit, fields, offersOpen)) finish();
       })(),
     cancel: back,
     discard: () => {
-      discardUnsaved(draft.id);
+      discardUnsaved(edit.id);
       finish();
     },
-    keepEditing: () => setIsAsking(false),
+    stopAsking: () => setIsAsking(false),
   };
 }

@@ -1,56 +1,36 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
+import type { UnsavedLine } from "@/core/notebook/unsaved";
 import type { LongNote } from "@/core/release/fields";
-import type { Release } from "@/core/release/release";
-import { useLeaveGuard } from "@/navigation/useLeaveGuard";
-import { addLine } from "@/store/releaseActions";
-import { counted } from "@/utils/text";
+import { newId } from "@/services/ids";
+import { getState } from "@/store/state";
+import { keepUnsaved } from "@/store/unsavedActions";
 
-export interface LineComposer {
-  text: string;
-  error: string | undefined;
-  hasText: boolean;
-  isAsking: boolean;
-  type: (text: string) => void;
-  add: (field: LongNote) => void;
-  /** Asks first if there is text. */
-  requestClose: () => void;
-  close: () => void;
-  keepEditing: () => void;
+import { useOpenForm } from "./useOpenForm";
+
+interface LineComposer {
+  /** What is being written, once a note has been chosen. */
+  line: UnsavedLine | undefined;
+  start: (note: LongNote) => void;
+  change: (line: UnsavedLine) => void;
 }
 
-/** The text of a line that is being added to one of the release's long notes. */
-export function useLineComposer(release: Release, onClose: () => void): LineComposer {
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string>();
-  const [isAsking, setIsAsking] = useState(false);
-  // State arrives a render too late for a second tap.
-  const isAdded = useRef(false);
-  const hasText = text.trim() !== "";
-
-  useLeaveGuard(hasText, isAdded, () => setIsAsking(true));
-
+/** The text in Add for one release. Each note keeps its own, and resumes it. */
+export function useLineComposer(releaseId: string, note: LongNote | undefined): LineComposer {
+  const [line, setLine] = useState(() => note && lineFor(releaseId, note));
+  useOpenForm(line?.id);
   return {
-    text,
-    error,
-    hasText,
-    isAsking,
-    type: (typed) => {
-      setText(typed);
-      setError(undefined);
+    line,
+    start: (chosen) => setLine(lineFor(releaseId, chosen)),
+    change: (changed) => {
+      setLine(changed);
+      keepUnsaved(changed);
     },
-    add: (field) => {
-      if (!hasText || isAdded.current) return;
-      const line = addLine(release, field, text);
-      if (line.kind === "tooLong") {
-        const room = counted(line.room, "more character");
-        return setError(`This line does not fit. The note has room for ${room}.`);
-      }
-      isAdded.current = true;
-      onClose();
-    },
-    requestClose: () => (hasText ? setIsAsking(true) : onClose()),
-    close: onClose,
-    keepEditing: () => setIsAsking(false),
   };
+}
+
+function lineFor(releaseId: string, note: LongNote): UnsavedLine {
+  const lines = getState().unsaved.filter((item) => "text" in item);
+  const kept = lines.find((line) => line.releaseId === releaseId && line.note === note);
+  return kept ?? { id: newId(), releaseId, note, kind: "line", text: "" };
 }

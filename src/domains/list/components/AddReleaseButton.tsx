@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { useRoutes } from "@/navigation/useRoutes";
+import { useNotebook } from "@/store/state";
 import { themed } from "@/theme/themed";
 import { radius } from "@/theme/tokens";
 
@@ -14,7 +15,8 @@ export function AddReleaseButton(): ReactNode {
   const { openEditor } = useRoutes();
   // It would cover the Delete of a row near the bottom.
   const isRowSwiped = useList((state) => state.swipedId !== null);
-  if (isRowSwiped) return null;
+  const isLocked = useNotebook((state) => state.lock !== null);
+  if (isRowSwiped || isLocked) return null;
   return (
     <PressableScale
       label="Add release"

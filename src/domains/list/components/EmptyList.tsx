@@ -3,26 +3,40 @@ import type { ReactNode } from "react";
 import { EmptyView } from "@/components/feedback/EmptyView";
 import { Button } from "@/components/ui/Button";
 import { useRoutes } from "@/navigation/useRoutes";
+import { selectNoteOnlyCount } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
-import { clearFilters } from "@/store/viewActions";
+import { clearFilters, includeNotes } from "@/store/viewActions";
+
+import { noteMatchesOffer } from "./NoteMatchesLine";
 
 export function EmptyList(): ReactNode {
   const { openEditor } = useRoutes();
   const hasRows = useNotebook((state) => state.releases.length > 0);
   const isLocked = useNotebook((state) => state.lock !== null);
 
-  if (hasRows) {
-    return (
-      <EmptyView icon="search-outline" title="No releases match">
-        <Button title="Clear filters" onPress={clearFilters} testID="clear-filters" />
-      </EmptyView>
-    );
-  }
+  if (hasRows) return <NoMatches />;
   // A notebook that could not be read is not an empty one. Its notice says so.
   if (isLocked) return null;
   return (
     <EmptyView icon="rocket-outline" title="No releases yet. Add your first release.">
       <Button kind="solid" icon="add" title="Add" onPress={openEditor} testID="add-first-release" />
+    </EmptyView>
+  );
+}
+
+function NoMatches(): ReactNode {
+  const inNotes = useNotebook(selectNoteOnlyCount);
+  return (
+    <EmptyView icon="search-outline" title="No releases match">
+      {inNotes > 0 && (
+        <Button
+          kind="solid"
+          title={noteMatchesOffer(inNotes)}
+          onPress={includeNotes}
+          testID="search-notes"
+        />
+      )}
+      <Button title="Clear filters" onPress={clearFilters} testID="clear-filters" />
     </EmptyView>
   );
 }

@@ -1,80 +1,92 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { useBreakpoint } from "@/components/layout/useBreakpoint";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { MaxTextScale, Text } from "@/components/ui/Text";
+import type { UnsavedLine } from "@/core/notebook/unsaved";
 import { STATUSES } from "@/core/release/fields";
 import { UnsavedNotice } from "@/domains/editing";
 import { DamageNotice } from "@/navigation/DamageNotice";
-import { SaveNotice } from "@/navigation/SaveNotice";
 import { useNotebook } from "@/store/state";
 import { toggleGrouping, toggleSort } from "@/store/viewActions";
-import { centeredColumn, radius, spacing } from "@/theme/tokens";
+import { flexRow, MAX_BAR_TEXT_SCALE, spacing } from "@/theme/tokens";
+
+import { openPrompt } from "../store/state";
 
 import { NoteMatchesLine } from "./NoteMatchesLine";
 import { SearchField } from "./SearchField";
 import { StatusFilterChip } from "./StatusFilterChip";
 
-/** What stays above the list. It scrolls only if large text or notices would crowd out the rows. */
+const resumeLine = ({ releaseId, note }: UnsavedLine): void =>
+  openPrompt({ kind: "quickChange", id: releaseId, note });
+
+/** What stays above the list. */
 export function ListControls(): ReactNode {
-  const sortMode = useNotebook((state) => state.settings.sortMode);
-  const isGrouped = useNotebook((state) => state.settings.isGrouped);
-  const sortName = sortMode === "priority" ? "Priority" : "Updated";
-  const groupColor = isGrouped ? "primary" : "text";
+  const hasRows = useNotebook((state) => state.releases.length > 0);
+  // A phone on its side has little height to spare.
+  const isWide = useBreakpoint() === "wide";
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.area}
-      contentContainerStyle={styles.content}
-    >
+    <>
       <DamageNotice />
-      <SaveNotice />
-      <UnsavedNotice />
-      <View style={styles.line}>
-        <SearchField />
-        <Chip
-          label={`Sorted by ${sortName}`}
-          onPress={toggleSort}
-          testID="sort-toggle"
-          style={styles.toggle}
-        >
-          <Icon name="swap-vertical" color="text" size="small" />
-          <Text variant="label">{sortName}</Text>
-        </Chip>
-        <Chip
-          label="Group by status"
-          isOn={isGrouped}
-          onPress={toggleGrouping}
-          testID="group-toggle"
-          style={styles.toggle}
-        >
-          <Icon name="layers-outline" color={groupColor} size="small" />
-          <Text variant="label" color={groupColor}>
-            Group
-          </Text>
-        </Chip>
-      </View>
-      <View role="group" aria-label="Filter by status" style={styles.line}>
-        {STATUSES.map((status) => (
-          <StatusFilterChip key={status} status={status} />
-        ))}
-      </View>
-      <NoteMatchesLine />
-    </ScrollView>
+      <UnsavedNotice onResumeLine={resumeLine} />
+      <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
+        <View style={[styles.controls, isWide && styles.sideBySide]}>
+          {hasRows && (
+            <View style={[styles.tools, isWide && styles.half]}>
+              <SearchField />
+              <View style={styles.tools}>
+                <SortToggle />
+                <GroupToggle />
+              </View>
+            </View>
+          )}
+          <View
+            role="group"
+            aria-label="Filter by status"
+            style={[styles.chips, isWide && styles.half]}
+          >
+            {STATUSES.map((status) => (
+              <StatusFilterChip key={status} status={status} />
+            ))}
+          </View>
+        </View>
+        <NoteMatchesLine />
+      </MaxTextScale>
+    </>
+  );
+}
+
+function SortToggle(): ReactNode {
+  const name = useNotebook(({ settings }) =>
+    settings.sortMode === "priority" ? "Priority" : "Updated"
+  );
+  return (
+    <Chip label={`Sorted by ${name}`} onPress={toggleSort} testID="sort-toggle">
+      <Icon name="swap-vertical" color="text" size="small" />
+      <Text variant="label">{name}</Text>
+    </Chip>
+  );
+}
+
+function GroupToggle(): ReactNode {
+  const isOn = useNotebook(({ settings }) => settings.isGrouped);
+  const color = isOn ? "primary" : "text";
+  return (
+    <Chip label="Group by status" isOn={isOn} onPress={toggleGrouping} testID="group-toggle">
+      <Icon name="layers-outline" color={color} size="small" />
+      <Text variant="label" color={color}>
+        Group
+      </Text>
+    </Chip>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 0, flexShrink: 0, maxHeight: "65%" },
-  content: {
-    ...centeredColumn,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
-  },
-  line: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  toggle: { paddingHorizontal: spacing.sm, borderRadius: radius.card },
+  controls: { gap: spacing.sm },
+  sideBySide: { ...flexRow },
+  half: { flex: 1 },
+  tools: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
 });

@@ -7,7 +7,7 @@ import { useRoutes } from "@/navigation/useRoutes";
 import { selectTally } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 
-import { selectNone } from "../store/actions";
+import { selectNone } from "../store/selection";
 
 export function ListTitleBar(): ReactNode {
   const { openExport, openSettings } = useRoutes();

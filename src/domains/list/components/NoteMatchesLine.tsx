@@ -5,16 +5,20 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { afterPaint } from "@/services/afterPaint";
-import { selectNeedle, selectNoteOnlyCount } from "@/store/selectors";
+import { selectIsSearching, selectNarrowed, selectNoteOnlyCount } from "@/store/selectors";
 import { getState, useNotebook } from "@/store/state";
 import { includeNotes } from "@/store/viewActions";
 import { flexRow, MIN_TOUCH_SIZE, spacing } from "@/theme/tokens";
 import { withCommas } from "@/utils/text";
 
-/** Offers the rows that match the search only in their long notes. */
+export const noteMatchesOffer = (count: number): string =>
+  `${withCommas(count)} more match in notes`;
+
+/** Offers the rows that match the search only in their long notes. An empty list does that itself. */
 export function NoteMatchesLine(): ReactNode {
   const isOffered = useNotebook(
-    (state) => selectNeedle(state) !== "" && !state.filter.includesNotes
+    (state) =>
+      selectIsSearching(state) && !state.filter.includesNotes && selectNarrowed(state).length > 0
   );
   return isOffered && <Offer />;
 }
@@ -28,7 +32,7 @@ function Offer(): ReactNode {
   useEffect(() => afterPaint(() => setCount(selectNoteOnlyCount(getState()))), [filter, releases]);
 
   if (count === 0) return null;
-  const words = `${withCommas(count)} more ${count === 1 ? "matches" : "match"} in notes`;
+  const words = noteMatchesOffer(count);
   return (
     <Touchable label={words} onPress={includeNotes} testID="search-notes" style={styles.line}>
       <Icon name="document-text-outline" color="primary" />

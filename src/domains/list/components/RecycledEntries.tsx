@@ -1,19 +1,24 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import type { ReactNode, RefObject } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useBreakpoint } from "@/components/layout/useBreakpoint";
 import type { Entry } from "@/core/view/filter";
 import { isSection } from "@/core/view/sections";
 import { useToday } from "@/domains/releases";
 import { useRoutes } from "@/navigation/useRoutes";
+import { selectEntries, selectWords } from "@/store/selectors";
+import { useNotebook } from "@/store/state";
+import { centeredColumn, spacing } from "@/theme/tokens";
 
-import { useListPosition } from "../hooks/useListPosition";
-import { useStagedEntries } from "../hooks/useStagedEntries";
-import { setSwipedRow } from "../store/actions";
+import type { EntryList } from "../hooks/listGeometry";
+import { useListPlace } from "../hooks/useListPlace";
+import { useList } from "../store/state";
 
 import { EmptyList } from "./EmptyList";
 import { GroupHeader } from "./GroupHeader";
+import { PinnedHeader } from "./PinnedHeader";
 import { ReleaseRow } from "./row/ReleaseRow";
 
 /** Lets the last row scroll clear of the add button. */
@@ -21,56 +26,62 @@ const END_SPACE = 88;
 const DRAW_DISTANCE = 200;
 // Measures the first rows in one pass, not two at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
-// With FlashList's default, a re-sort or a cleared search follows the old top row down the list.
-const STAY_AT_OFFSET = { disabled: true };
+// FlashList's own way follows the top row wherever a re-sort or a change of status sends it.
+const OWN_PLACE_KEEPING = { disabled: true };
+// A browser takes every scroll for a drag, even the one to the top of a new search.
+const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
 const keyOf = (entry: Entry): string => entry.id;
 const typeOf = (entry: Entry): string => (isSection(entry) ? "section" : "row");
 
-interface RecycledEntriesProps {
-  listRef: RefObject<FlashListRef<Entry> | null>;
-  height: number;
-}
-
-export function RecycledEntries({ listRef, height }: RecycledEntriesProps): ReactNode {
-  const entries = useStagedEntries(height);
-  const { pinned, onScroll, foldPinned } = useListPosition(listRef, entries);
+export function RecycledEntries({ listRef }: { listRef: RefObject<EntryList | null> }): ReactNode {
+  const listed = useNotebook(selectEntries);
+  const heldEntries = useList((state) => state.held?.entries);
+  const words = useNotebook(selectWords);
+  const revealed = useNotebook((state) => state.revealed);
+  const { minHeight, onLayoutCommitted, onScroll, fold } = useListPlace(listRef);
   const { openRelease } = useRoutes();
   const { bottom } = useSafeAreaInsets();
+  const isCramped = useBreakpoint() === "cramped";
   const today = useToday();
 
   const renderItem: ListRenderItem<Entry> = ({ item }) =>
     isSection(item) ? (
-      <GroupHeader section={item} />
+      <GroupHeader section={item} onFold={fold} />
     ) : (
-      <ReleaseRow release={item} today={today} onOpen={openRelease} />
+      <ReleaseRow
+        release={item}
+        words={words}
+        today={today}
+        isCramped={isCramped}
+        onOpen={openRelease}
+      />
     );
 
   return (
     <>
       <FlashList
         ref={listRef}
-        data={entries}
+        data={heldEntries ?? listed}
+        // A row is revealed at the next layout, which this brings about.
+        extraData={revealed}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
         overrideProps={FIRST_DRAW}
         drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        maintainVisibleContentPosition={OWN_PLACE_KEEPING}
         ListEmptyComponent={EmptyList}
-        contentContainerStyle={{ paddingBottom: bottom + END_SPACE }}
+        contentContainerStyle={[styles.content, { minHeight, paddingBottom: bottom + END_SPACE }]}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        onCommitLayoutEffect={onLayoutCommitted}
         onScroll={onScroll}
-        onScrollBeginDrag={() => setSwipedRow(null)}
         testID="release-list"
       />
-      {pinned && (
-        <View style={styles.pinned}>
-          <GroupHeader section={pinned} onFold={foldPinned} />
-        </View>
-      )}
+      <PinnedHeader onFold={fold} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ pinned: { position: "absolute", top: 0, left: 0, right: 0 } });
+const styles = StyleSheet.create({ content: { ...centeredColumn, paddingHorizontal: spacing.md } });

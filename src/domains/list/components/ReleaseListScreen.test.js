@@ -12,6 +12,7 @@ import {
   type,
   within,
 } from "@testing/app";
+import { layoutAt } from "@testing/layout";
 import { manyRows, notebook, rows } from "@testing/rows";
 
 const MIXED = rows(
@@ -84,6 +85,26 @@ describe("search", () => {
     }
   });
 
+  test.each(["tallywren ios 2.10", "IOS 2.10 tally", "2.10 · iOS"])(
+    "finds %j by its words",
+    async (query) => {
+      await launch(notebook);
+      await type("search-input", query);
+      expect(rowIds()).toEqual([notebook[0].id]);
+      expect(matches(notebook[0].id)).toEqual(expect.arrayContaining(["2.10", "iOS"]));
+    }
+  );
+
+  test("that matches only in notes offers them in the empty list", async () => {
+    await launch(rows({ shipNote: "Fix login first" }, {}));
+    await type("search-input", "login ios");
+    expect(within(find("release-list")).getByTestId("search-notes")).toHaveTextContent(
+      "1 more match in notes"
+    );
+    await tap("search-notes");
+    expect(rowIds()).toEqual(["r0"]);
+  });
+
   test("offers matches in the long notes, until it is cleared", async () => {
     await launch(
       rows({ label: "Login" }, { shipNote: "Fix login first" }, { riskNote: "LOGIN" }, {})
@@ -94,7 +115,7 @@ describe("search", () => {
 
     await tap("search-notes");
     expect(rowIds()).toEqual(["r0", "r1", "r2"]);
-    expect(find("release-row-r1")).toHaveTextContent(/Ship note: Fix login first/);
+    expect(find("release-row-r1")).toHaveTextContent(/Ship Fix login first/);
     expect(matches("r2")).toEqual(["LOGIN"]);
 
     await tapLabel("Clear search");
@@ -151,6 +172,47 @@ describe("the grouped view", () => {
   });
 });
 
+test.each([
+  [412, 839, 6],
+  [375, 667, 4],
+])(
+  "a phone of %i by %i shows %i whole releases, under one row of chips",
+  async (width, height, least) => {
+    await launch(notebook);
+    const { box, boxes } = await layoutAt({ width, height });
+    const whole = boxes(/^release-row-/).filter((row) => row.bottom <= box("release-list").bottom);
+    expect(whole.length).toBeGreaterThanOrEqual(least);
+    expect(new Set(boxes(/^status-chip-/).map((chip) => chip.top)).size).toBe(1);
+  }
+);
+
+test("at 320 wide the chips are one row, and keep their places as the counts change", async () => {
+  const places = async () =>
+    (await layoutAt({ width: 320, height: 568 }))
+      .boxes(/^status-chip-/)
+      .map(({ left, top }) => [left, top]);
+  await launch(manyRows(2000));
+  const before = await places();
+  expect(new Set(before.map(([, top]) => top)).size).toBe(1);
+  await type("search-input", "zzz");
+  expect(await places()).toEqual(before);
+});
+
+test("an empty notebook has no search, sort or Group", async () => {
+  await launch();
+  expect(["search-input", "sort-toggle", "group-toggle", "add-release"].filter(has)).toEqual([
+    "add-release",
+  ]);
+});
+
+test("a row counts the steps of all three notes, and leads with the first open one", async () => {
+  await launch(
+    rows({ shipNote: "[x] Cut\n[ ] Tag\n[ ] Push", followUpNote: "[x] Tell" }, { shipNote: "שלום" })
+  );
+  expect(find("release-row-r0")).toHaveTextContent(/2\/4.*Ship · 2 open Tag/);
+  expect(find("release-row-r1")).toHaveTextContent(/\u200f\u2066Ship\u2069 שלום/);
+});
+
 test("a row shows its facts, the risk where one matters, and an incomplete checklist", async () => {
   const riskNote = "Login fails";
   await launch(
@@ -161,7 +223,7 @@ test("a row shows its facts, the risk where one matters, and an incomplete check
     )
   );
   expect(find("release-row-r0")).toHaveTextContent(
-    /Release 0.*Ship risk.*2\.4 · iOS.*Login fails.*Critical.*In progress.*1[45] Sep 2026/
+    /Release 0.*Ship risk.*2\.4 · iOS.*Critical.*Risk Login fails.*1[45] Sep 2026/
   );
   expect(find("release-row-r1")).toHaveTextContent(/checklist incomplete/);
   expect(find("release-row-r1")).not.toHaveTextContent(/Login fails/);

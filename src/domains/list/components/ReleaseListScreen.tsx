@@ -2,28 +2,32 @@ import { useEffect, type ReactNode } from "react";
 
 import { ScreenFrame } from "@/navigation/ScreenFrame";
 
-import { followNotebook, useList } from "../store/state";
+import { useSpokenTally } from "../hooks/useSpokenTally";
+import { followNotebook } from "../store/followNotebook";
+import { useList } from "../store/state";
 
 import { AddReleaseButton } from "./AddReleaseButton";
 import { ListControls } from "./ListControls";
+import { ListPrompt } from "./ListPrompt";
 import { ListTitleBar } from "./ListTitleBar";
 import { ReleaseList } from "./ReleaseList";
-import { RowPrompts } from "./RowPrompts";
 import { BulkBar } from "./selection/BulkBar";
 import { SelectionTitleBar } from "./selection/SelectionTitleBar";
 
 export function ReleaseListScreen(): ReactNode {
   const isSelecting = useList((state) => state.selectedIds !== null);
   useEffect(() => followNotebook(), []);
+  useSpokenTally();
   return (
     <ScreenFrame
+      shrinksForKeyboard
       titleBar={isSelecting ? <SelectionTitleBar /> : <ListTitleBar />}
+      header={<ListControls />}
       bottomBar={isSelecting && <BulkBar />}
       floating={!isSelecting && <AddReleaseButton />}
     >
-      <ListControls />
       <ReleaseList />
-      <RowPrompts />
+      <ListPrompt />
     </ScreenFrame>
   );
 }

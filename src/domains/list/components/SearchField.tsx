@@ -1,13 +1,20 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { useBreakpoint } from "@/components/layout/useBreakpoint";
+import { useBarTextScale, useIsNarrow } from "@/components/layout/useBreakpoint";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { useNotebook } from "@/store/state";
 import { setQuery } from "@/store/viewActions";
 import { themed, usePalette } from "@/theme/themed";
-import { flexRow, MIN_TOUCH_SIZE, radius, spacing, typography } from "@/theme/tokens";
+import {
+  flexRow,
+  MAX_BAR_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  typography,
+} from "@/theme/tokens";
 
 import { usePreparedSearch } from "../hooks/usePreparedSearch";
 
@@ -16,11 +23,12 @@ export function SearchField(): ReactNode {
   const palette = usePalette();
   const query = useNotebook((state) => state.filter.query);
   const [isFocused, setIsFocused] = useState(false);
-  const isNarrow = useBreakpoint() === "narrow";
+  const isNarrow = useIsNarrow();
+  const scale = useBarTextScale();
   usePreparedSearch(isFocused);
 
   return (
-    <View style={[styles.box, isFocused && styles.focused]}>
+    <View style={[styles.box, { minWidth: 100 * scale }, isFocused && styles.focused]}>
       {!isNarrow && <Icon name="search" color="secondary" />}
       <TextInput
         aria-label="Search releases"
@@ -30,6 +38,7 @@ export function SearchField(): ReactNode {
         onChangeText={setQuery}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -53,12 +62,11 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     box: {
       ...flexRow,
-      flexGrow: 1,
-      flexBasis: 112,
+      flex: 1,
       paddingLeft: spacing.sm,
       backgroundColor: palette.card,
       borderColor: palette.divider,
-      borderRadius: radius.card,
+      borderRadius: radius.chip,
       borderWidth: 1,
     },
     focused: { backgroundColor: palette.focusFill, borderColor: palette.primary },

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { useBreakpoint } from "@/components/layout/useBreakpoint";
+import { useBarTextScale, useIsNarrow } from "@/components/layout/useBreakpoint";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -11,37 +11,55 @@ import { STATUS_LOOKS } from "@/domains/releases";
 import { selectByStatus } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 import { toggleStatusFilter } from "@/store/viewActions";
-import { spacing } from "@/theme/tokens";
+import { usePalette } from "@/theme/themed";
+import { flexRow, spacing } from "@/theme/tokens";
+
+/** The count has a set width, so that the chips keep their places. A long one drops its icon. */
+const COUNT = {
+  narrow: { width: 40, withIconBelow: 100 },
+  regular: { width: 56, withIconBelow: 1000 },
+};
 
 export function StatusFilterChip({ status }: { status: Status }): ReactNode {
   const count = useNotebook((state) => selectByStatus(state)[status].length);
   const isOn = useNotebook((state) => state.filter.statuses.has(status));
-  const room = useBreakpoint();
+  const palette = usePalette();
+  const scale = useBarTextScale();
+  const { width, withIconBelow } = COUNT[useIsNarrow() ? "narrow" : "regular"];
   const { icon, tone } = STATUS_LOOKS[status];
-  const color = isOn ? "primary" : "text";
   return (
     <Chip
       label={`${VALUE_NAMES[status]} ${count}`}
       isOn={isOn}
       onPress={() => toggleStatusFilter(status)}
       testID={`status-chip-${status}`}
-      style={[styles.chip, room !== "wide" && styles.third]}
+      style={[
+        styles.chip,
+        isOn && { backgroundColor: palette[`${tone}Fill`], borderColor: palette[tone] },
+      ]}
     >
-      {room !== "narrow" && (
-        <Icon name={isOn ? "checkmark" : icon} color={isOn ? "primary" : tone} size="small" />
-      )}
-      <Text variant="small" color={color}>
+      <View style={[styles.count, { minWidth: width * scale }]}>
+        {count < withIconBelow && (
+          <Icon name={isOn ? "checkmark" : icon} color={tone} size="small" />
+        )}
+        <Text variant={count < 10_000 ? "strong" : "label"} color={isOn ? tone : "text"}>
+          {count}
+        </Text>
+      </View>
+      <Text variant="caption" color={isOn ? tone : "secondary"}>
         {VALUE_NAMES[status]}
-      </Text>
-      <Text variant="label" color={color}>
-        {count}
       </Text>
     </Chip>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  // At most three to a line, so that the chips keep their places as the counts change.
-  third: { minWidth: "24.5%" },
+  chip: {
+    flexDirection: "column",
+    flexGrow: 1,
+    gap: 0,
+    paddingHorizontal: 1,
+    paddingVertical: spacing.xs,
+  },
+  count: { ...flexRow, justifyContent: "center", gap: spacing.xs },
 });

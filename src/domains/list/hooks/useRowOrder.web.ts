@@ -1,10 +1,9 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, type RefObject } from "react";
 
-import type { Entry } from "@/core/view/filter";
+import type { EntryList } from "./listGeometry";
 
 /** Makes Tab and the up and down arrows follow the rows as they are seen, not as they were recycled. */
-export function useRowOrder(listRef: RefObject<FlashListRef<Entry> | null>): void {
+export function useRowOrder(listRef: RefObject<EntryList | null>): void {
   useEffect(() => {
     const onKeyDown = (event: KeyboardEvent): void => {
       if (!["Tab", "ArrowDown", "ArrowUp"].includes(event.key)) return;

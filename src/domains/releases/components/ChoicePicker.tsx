@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Labelled } from "@/components/ui/Labelled";
+import { useIsNarrow } from "@/components/layout/useBreakpoint";
 import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
+import { Text } from "@/components/ui/Text";
 import { CHECKLIST_STATES, PRIORITIES, STATUSES, type Choices } from "@/core/release/fields";
 import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
+import { flexRow, spacing } from "@/theme/tokens";
 
 import { STATUS_LOOKS } from "./looks";
 
@@ -24,15 +27,34 @@ export function ChoicePicker<F extends keyof Choices>({
   value,
   onPick,
 }: ChoicePickerProps<F>): ReactNode {
+  const isNarrow = useIsNarrow();
+  // The statuses speak for themselves, and need the whole width.
+  const isLabelled = field !== "status";
+  const isInline = isLabelled && !isNarrow;
+  const control = (
+    <SegmentedControl
+      label={FIELD_NAMES[field]}
+      segments={CHOICE_SEGMENTS[field]}
+      value={value}
+      onPick={onPick}
+      testIDPrefix={`pick-${field}`}
+      style={isInline && styles.beside}
+    />
+  );
+  if (!isLabelled) return control;
   return (
-    <Labelled label={FIELD_NAMES[field]}>
-      <SegmentedControl
-        label={FIELD_NAMES[field]}
-        segments={CHOICE_SEGMENTS[field]}
-        value={value}
-        onPick={onPick}
-        testIDPrefix={`pick-${field}`}
-      />
-    </Labelled>
+    <View style={isInline ? styles.inline : styles.stacked}>
+      <Text variant="label" style={styles.label}>
+        {FIELD_NAMES[field]}
+      </Text>
+      {control}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  inline: { ...flexRow, gap: spacing.xs },
+  stacked: { gap: spacing.xs },
+  label: { minWidth: 66 },
+  beside: { flex: 1 },
+});

@@ -1,18 +1,19 @@
 import type { ReactNode } from "react";
 
 import { ConfirmDialog } from "@/components/feedback/ConfirmDialog";
+import { findRelease } from "@/core/notebook/notebook";
 import { fullName } from "@/core/release/names";
 import { deleteReleases } from "@/store/releaseActions";
-import { findRelease, useNotebook } from "@/store/state";
+import { useNotebook } from "@/store/state";
 import { counted } from "@/utils/text";
 
 interface DeleteDialogProps {
   ids: readonly string[];
-  onDeleted: () => void;
-  onDismiss: () => void;
+  onDeleted?: () => void;
+  onClosed: () => void;
 }
 
-export function DeleteDialog({ ids, onDeleted, onDismiss }: DeleteDialogProps): ReactNode {
+export function DeleteDialog({ ids, onDeleted, onClosed }: DeleteDialogProps): ReactNode {
   const only = useNotebook((state) => (ids.length === 1 ? findRelease(state, ids[0]) : undefined));
   return (
     <ConfirmDialog
@@ -21,9 +22,9 @@ export function DeleteDialog({ ids, onDeleted, onDismiss }: DeleteDialogProps): 
       acceptTitle="Delete"
       onAccept={() => {
         deleteReleases(ids);
-        onDeleted();
+        onDeleted?.();
       }}
-      onDismiss={onDismiss}
+      onClosed={onClosed}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import { themed } from "@/theme/themed";
-import { radius, spacing, typography } from "@/theme/tokens";
+import { radius, typography } from "@/theme/tokens";
 
 export function IncompleteTag(): ReactNode {
   const styles = useStyles();
@@ -13,11 +13,11 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     tag: {
       ...typography.caption,
-      paddingHorizontal: spacing.sm,
-      paddingVertical: 3,
+      paddingHorizontal: 6,
+      paddingVertical: 1,
       color: palette.secondary,
       backgroundColor: palette.inset,
-      borderRadius: radius.pill,
+      borderRadius: radius.tag,
     },
   })
 );

@@ -4,7 +4,7 @@ import { StyleSheet, Text } from "react-native";
 import { PRIORITIES, type Priority } from "@/core/release/fields";
 import { VALUE_NAMES } from "@/core/release/names";
 import { stylesFor, themed } from "@/theme/themed";
-import { radius, spacing, typography } from "@/theme/tokens";
+import { radius, typography } from "@/theme/tokens";
 
 export function PriorityTag({ priority }: { priority: Priority }): ReactNode {
   const styles = useStyles();
@@ -14,13 +14,11 @@ export function PriorityTag({ priority }: { priority: Priority }): ReactNode {
 const useStyles = themed((palette) =>
   StyleSheet.create(
     stylesFor(PRIORITIES, (priority) => ({
-      ...typography.overline,
-      paddingHorizontal: spacing.sm,
-      paddingVertical: 2,
-      color: priority === "critical" ? palette.onSolid : palette[priority],
-      backgroundColor: priority === "critical" ? palette.critical : "transparent",
+      ...typography.tag,
+      paddingHorizontal: 6,
+      color: palette[priority],
       borderColor: palette[priority],
-      borderRadius: radius.pill,
+      borderRadius: radius.tag,
       borderWidth: 1,
     }))
   )

@@ -6,12 +6,12 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Touchable } from "@/components/ui/Touchable";
 import { CHOICE_SEGMENTS } from "@/domains/releases";
 import { BackButton } from "@/navigation/BackButton";
-import { SaveNotice } from "@/navigation/SaveNotice";
 import { ScreenFrame } from "@/navigation/ScreenFrame";
 import { APP_VERSION } from "@/services/appVersion";
 import { changeSettings } from "@/store/settingsActions";
 import { useNotebook } from "@/store/state";
 
+import { DamagedTextGroup } from "./DamagedTextGroup";
 import { DeleteAllDialog } from "./DeleteAllDialog";
 import { SettingsGroup } from "./SettingsGroup";
 import { SettingsRow } from "./SettingsRow";
@@ -28,13 +28,13 @@ const PRIVACY =
 export function AppSettingsScreen(): ReactNode {
   const { defaultStatus, csvDelimiter } = useNotebook((state) => state.settings);
   const isLocked = useNotebook((state) => state.lock !== null);
+  const hasCorruptCopy = useNotebook((state) => state.hasCorruptCopy);
   const [isAsking, setIsAsking] = useState(false);
 
   return (
     <ScreenFrame titleBar={<TitleBar title="Settings" leading={<BackButton />} />}>
       <ScrollingColumn>
-        <SaveNotice />
-        <SettingsGroup title="Preferences">
+        <SettingsGroup title="General">
           <SettingsRow icon="flag-outline" title="Default status" detail="For new releases">
             <SegmentedControl
               label="Default status"
@@ -62,6 +62,7 @@ export function AppSettingsScreen(): ReactNode {
             detail={`Version ${APP_VERSION}`}
           />
         </SettingsGroup>
+        {hasCorruptCopy && <DamagedTextGroup />}
         {!isLocked && (
           <SettingsGroup title="Data">
             <Touchable
@@ -74,7 +75,7 @@ export function AppSettingsScreen(): ReactNode {
           </SettingsGroup>
         )}
       </ScrollingColumn>
-      {isAsking && <DeleteAllDialog onClose={() => setIsAsking(false)} />}
+      {isAsking && <DeleteAllDialog onClosed={() => setIsAsking(false)} />}
     </ScreenFrame>
   );
 }

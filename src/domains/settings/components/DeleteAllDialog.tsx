@@ -6,7 +6,7 @@ import { deleteEverything } from "@/store/releaseActions";
 import { useNotebook } from "@/store/state";
 import { counted } from "@/utils/text";
 
-export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
+export function DeleteAllDialog({ onClosed }: { onClosed: () => void }): ReactNode {
   const count = useNotebook((state) => state.releases.length);
   const [typed, setTyped] = useState("");
   // An East Asian keyboard may type the word in full-width letters.
@@ -20,11 +20,8 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
       }
       acceptTitle="Delete all"
       canAccept={word === "DELETE"}
-      onAccept={() => {
-        deleteEverything();
-        onClose();
-      }}
-      onDismiss={onClose}
+      onAccept={deleteEverything}
+      onClosed={onClosed}
     >
       <TextField
         autoFocus

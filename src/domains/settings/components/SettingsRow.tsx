@@ -11,7 +11,7 @@ interface SettingsRowProps {
   title: string;
   detail?: string;
   isDestructive?: boolean;
-  /** The control that sets the preference. */
+  /** The control that changes the setting. */
   children?: ReactNode;
 }
 

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 
@@ -25,8 +26,9 @@ const SCOPES = [
 
 export function CsvExportScreen(): ReactNode {
   const { back } = useRoutes();
+  const link = useLocalSearchParams<{ scope?: "all" }>();
   const [scope, setScope] = useState<"all" | "view">(() =>
-    selectIsFiltered(getState()) ? "view" : "all"
+    link.scope !== "all" && selectIsFiltered(getState()) ? "view" : "all"
   );
   const inScope = useNotebook(scope === "all" ? selectOrdered : selectNarrowed);
   const isGrouped = useNotebook((state) => state.settings.isGrouped);

@@ -1,69 +1,99 @@
 import { memo, type ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
-import { recordPress } from "@/components/ui/DoubleTapGuard";
-import type { Release } from "@/core/release/release";
-import { selectHighlight } from "@/store/selectors";
-import { useNotebook } from "@/store/state";
-import { centeredColumn, spacing } from "@/theme/tokens";
+import { usePressRecorder } from "@/components/ui/doubleTap";
+import { themed } from "@/theme/themed";
+import { cardSurface, spacing } from "@/theme/tokens";
+import { PRESS_DELAY_MS } from "@/utils/taps";
 
-import { toggleSelected } from "../../store/actions";
-import { useList } from "../../store/state";
+import { toggleSelected } from "../../store/selection";
+import { openPrompt, useList } from "../../store/state";
 
-import { RowCard } from "./RowCard";
-import { SwipeLayer } from "./SwipeLayer";
+import { RowContent, type RowContentProps } from "./RowContent";
+import { ROW_MARGIN, SwipeLayer } from "./SwipeLayer";
 
-interface ReleaseRowProps {
-  release: Release;
-  today: number;
+interface ReleaseRowProps extends Pick<
+  RowContentProps,
+  "release" | "words" | "today" | "isCramped"
+> {
   onOpen: (id: string) => void;
 }
 
 export const ReleaseRow = memo(function ReleaseRow({
-  release,
-  today,
   onOpen,
+  ...shown
 }: ReleaseRowProps): ReactNode {
-  const { id } = release;
-  const needle = useNotebook((state) => selectHighlight(state, release));
+  const styles = useStyles();
+  const recordPress = usePressRecorder();
+  const { id } = shown.release;
   const isSelected = useList((state) => state.selectedIds?.has(id));
   const isSwiped = useList((state) => state.swipedId === id);
-  const press = (): void => (isSelected === undefined ? onOpen(id) : toggleSelected(id));
-  const card = { release, today, needle, isSelected, onPress: press };
+  const held = useList((state) => state.held?.rows.get(id));
+
+  // While selecting, every part of a row selects it. Letting go of a swipe is a click, to a mouse.
+  const act = (action: () => void): void => {
+    if (isSelected !== undefined) toggleSelected(id);
+    else if (!isSwiped) action();
+  };
+  const controls = {
+    onPress: () => act(() => onOpen(id)),
+    onPressStatus: () => act(() => openPrompt({ kind: "quickChange", id })),
+  };
+  const content = { ...shown, isSelected, previewed: held?.release ?? shown.release };
+  const heldSize = held?.height !== undefined && [
+    styles.clipped,
+    { height: held.height - 2 * ROW_MARGIN },
+  ];
 
   // A control may not hold another, so assistive technology meets the title and the badge instead.
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={(event) => {
-        recordPress(event);
-        // Letting go of a swipe is a click, to a mouse.
-        if (!isSwiped) press();
-      }}
-      onLongPress={() => toggleSelected(id)}
-      testID={`release-row-${id}`}
-      style={({ pressed }) => [styles.row, pressed && !isSwiped && styles.pressed]}
-    >
-      <RowCard {...card} isHidden={isSwiped} />
+    <>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={(event) => {
+          recordPress(event);
+          controls.onPress();
+        }}
+        onLongPress={() => toggleSelected(id)}
+        unstable_pressDelay={PRESS_DELAY_MS}
+        testID={`release-row-${id}`}
+        style={({ pressed }) => [
+          styles.card,
+          styles.spaced,
+          isSelected && styles.selected,
+          heldSize,
+          pressed && styles.pressed,
+          isSwiped && styles.hidden,
+        ]}
+      >
+        <RowContent {...content} controls={controls} />
+      </Pressable>
       {isSwiped && (
-        <SwipeLayer release={release}>
-          <RowCard {...card} isStandIn />
+        <SwipeLayer release={shown.release}>
+          <View style={[styles.card, heldSize]}>
+            <RowContent {...content} />
+          </View>
         </SwipeLayer>
       )}
-    </Pressable>
+    </>
   );
 });
 
-const styles = StyleSheet.create({
-  row: {
-    ...centeredColumn,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    overflow: "hidden",
-    userSelect: "none",
-    // Browsers would otherwise keep a sideways drag for themselves.
-    touchAction: "pan-y pinch-zoom",
-  },
-  pressed: { opacity: 0.7 },
-});
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    card: {
+      ...cardSurface(palette),
+      paddingHorizontal: spacing.md,
+      paddingBottom: spacing.sm,
+      userSelect: "none",
+      // Browsers would otherwise keep a sideways drag for themselves.
+      touchAction: "pan-y pinch-zoom",
+    },
+    spaced: { marginVertical: ROW_MARGIN },
+    selected: { backgroundColor: palette.focusFill, borderColor: palette.primary },
+    clipped: { overflow: "hidden" },
+    pressed: { opacity: 0.7 },
+    hidden: { opacity: 0 },
+  })
+);

@@ -1,15 +1,14 @@
-import { createContext, type ReactNode } from "react";
+import { createContext, useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue, withSpring, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { Entry } from "@/core/view/filter";
-import { isSection } from "@/core/view/sections";
+import type { Placed } from "@/core/view/place";
 import { SPRING } from "@/theme/tokens";
 
-import { cycleStatus, holdPlaces, setSwipedRow } from "../../store/actions";
 import { useList } from "../../store/state";
+import { beginSwipe, cycleStatus, onSwipeEnded, setSwipedRow } from "../../store/swiping";
 
 /** How far a row stands open to show Delete. */
 export const DELETE_WIDTH = 96;
@@ -19,35 +18,41 @@ const SLOP = 12;
 /** How far the swiped row is from its place. */
 export const SwipeOffset = createContext<SharedValue<number> | null>(null);
 
+interface SwipedRow {
+  id: string;
+  top: number;
+  height: number;
+  isOpen: boolean;
+}
+
 interface SwipeAreaProps {
-  entryAt: (y: number) => Entry | undefined;
+  rowAt: (y: number) => Placed | undefined;
   children: ReactNode;
 }
 
 /** One gesture for the whole list, so that a row costs nothing until it is swiped. */
-export function SwipeArea({ entryAt, children }: SwipeAreaProps): ReactNode {
+export function SwipeArea({ rowAt, children }: SwipeAreaProps): ReactNode {
   const isEnabled = useList((state) => state.selectedIds === null);
   const offset = useSharedValue(0);
   const origin = useSharedValue(0);
-  const isOpen = useSharedValue(false);
+  const swiped = useSharedValue<SwipedRow | null>(null);
+
+  useEffect(() => onSwipeEnded(() => swiped.set(null)), [swiped]);
 
   const begin = (y: number): void => {
-    const entry = entryAt(y);
-    const id = entry && !isSection(entry) ? entry.id : null;
-    const { swipedId, heldEntries } = useList.getState();
-    origin.set(isOpen.get() && id === swipedId ? -DELETE_WIDTH : 0);
-    if (heldEntries) holdPlaces();
-    setSwipedRow(id);
+    const row = rowAt(y);
+    swiped.set(row ? { id: row.entry.id, top: row.top, height: row.height, isOpen: false } : null);
+    beginSwipe(row?.entry.id ?? null);
   };
 
   const finish = (translation: number): void => {
-    const { swipedId } = useList.getState();
+    const row = swiped.get();
+    if (!row) return;
     const wasOpen = origin.get() < 0;
     const distance = origin.get() + translation;
     const staysOpen = distance < -DELETE_WIDTH / 2;
-    isOpen.set(staysOpen);
-    origin.set(0);
-    if (swipedId && !wasOpen && distance > COMMIT_DISTANCE) cycleStatus(swipedId);
+    swiped.set({ ...row, isOpen: staysOpen });
+    if (!wasOpen && distance > COMMIT_DISTANCE) cycleStatus(row.id, row.height);
     offset.set(
       withSpring(staysOpen ? -DELETE_WIDTH : 0, SPRING, (hasSettled) => {
         if (hasSettled && !staysOpen) scheduleOnRN(setSwipedRow, null);
@@ -61,7 +66,10 @@ export function SwipeArea({ entryAt, children }: SwipeAreaProps): ReactNode {
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onStart(({ y }) => {
-      offset.set(0);
+      // A swipe on the open row goes on from where that stands.
+      const row = swiped.get();
+      origin.set(row?.isOpen && row.top <= y && y < row.top + row.height ? -DELETE_WIDTH : 0);
+      offset.set(origin.get());
       scheduleOnRN(begin, y);
     })
     .onUpdate(({ translationX }) => offset.set(origin.get() + translationX))

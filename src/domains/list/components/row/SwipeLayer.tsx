@@ -5,16 +5,20 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { VALUE_NAMES } from "@/core/release/names";
+import { fullName, VALUE_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { statusAfter } from "@/core/release/rules";
 import { STATUS_LOOKS } from "@/domains/releases";
 import { themed, usePalette } from "@/theme/themed";
-import { radius, spacing } from "@/theme/tokens";
+import { MAX_BAR_TEXT_SCALE, radius } from "@/theme/tokens";
 
-import { openRowPrompt, setSwipedRow } from "../../store/actions";
+import { openPrompt } from "../../store/state";
+import { setSwipedRow } from "../../store/swiping";
 
 import { DELETE_WIDTH, SwipeOffset } from "./SwipeArea";
+
+/** The space above and below each row's card. */
+export const ROW_MARGIN = 3;
 
 interface SwipeLayerProps {
   release: Release;
@@ -36,20 +40,25 @@ export function SwipeLayer({ release, children }: SwipeLayerProps): ReactNode {
       <View aria-hidden style={[styles.side, { backgroundColor: palette[`${tone}Fill`] }]}>
         <View style={styles.action}>
           <Icon name={icon} color={tone} size="large" />
-          <Text variant="label" color={tone} style={styles.name}>
+          <Text
+            variant="label"
+            color={tone}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            style={styles.name}
+          >
             {VALUE_NAMES[next]}
           </Text>
         </View>
       </View>
       <View style={[styles.side, styles.deleteSide]}>
         <Touchable
-          label={`Delete ${release.label}`}
-          onPress={() => openRowPrompt("delete", release.id)}
+          label={`Delete ${fullName(release)}`}
+          onPress={() => openPrompt({ kind: "delete", ids: [release.id] })}
           testID="row-delete"
           style={styles.action}
         >
           <Icon name="trash-outline" color="onSolid" size="large" />
-          <Text variant="label" color="onSolid">
+          <Text variant="label" color="onSolid" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
             Delete
           </Text>
         </Touchable>
@@ -67,10 +76,10 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     layer: {
       position: "absolute",
-      top: spacing.xs,
-      bottom: spacing.xs,
-      left: spacing.lg,
-      right: spacing.lg,
+      top: ROW_MARGIN,
+      bottom: ROW_MARGIN,
+      left: 0,
+      right: 0,
       flexDirection: "row",
     },
     side: { flex: 1, margin: 1, borderRadius: radius.card },

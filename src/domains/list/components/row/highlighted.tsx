@@ -3,9 +3,9 @@ import { Text, type TextStyle } from "react-native";
 
 import { findSpans } from "@/core/view/normalize";
 
-/** `text` for a Text's children, with each match of `needle` in `style`. */
-export function highlighted(text: string, needle: string, style: TextStyle): ReactNode {
-  const spans = findSpans(text, needle);
+/** `text` for a Text's children, with each match of `words` in `style`. */
+export function highlighted(text: string, words: readonly string[], style: TextStyle): ReactNode {
+  const spans = findSpans(text, words);
   if (spans.length === 0) return text;
 
   const parts: ReactNode[] = [];

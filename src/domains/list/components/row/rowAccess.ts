@@ -1,24 +1,33 @@
 import type { ViewProps } from "react-native";
 
 import { onKeys } from "@/components/ui/keys";
-import { fullName, VALUE_NAMES } from "@/core/release/names";
+import { FIELD_NAMES, fullName, VALUE_NAMES } from "@/core/release/names";
 import type { Release } from "@/core/release/release";
 import { statusAfter } from "@/core/release/rules";
+import type { Preview } from "@/core/view/preview";
 
-import { cycleStatus, endSelection, openRowPrompt, toggleSelected } from "../../store/actions";
+import { endSelection, toggleSelected } from "../../store/selection";
+import { openPrompt } from "../../store/state";
+import { cycleStatus } from "../../store/swiping";
+
+interface RowFacts {
+  release: Release;
+  preview: Preview | undefined;
+  steps: { ticked: number; total: number };
+  isSelected: boolean | undefined;
+}
 
 /**
  * Gives a row's title the tap, both swipes and the long press, for screen readers and keyboards.
  * They go on a View, because iOS builds a Text's accessibility element without its actions.
  */
 export function rowAccess(
-  release: Release,
-  isSelected: boolean | undefined,
+  { release, preview, steps, isSelected }: RowFacts,
   onPress: () => void
 ): ViewProps {
   const { id, status, priority, checklistState } = release;
   const advance = (): void => cycleStatus(id);
-  const remove = (): void => openRowPrompt("delete", id);
+  const remove = (): void => openPrompt({ kind: "delete", ids: [id] });
   const select = (): void => toggleSelected(id);
   const actions: Record<string, () => void> = { activate: onPress, advance, remove, select };
 
@@ -28,7 +37,9 @@ export function rowAccess(
     role: "button",
     "aria-label":
       `${fullName(release)}, ${VALUE_NAMES[status]}, ${VALUE_NAMES[priority]} priority, ` +
-      `checklist ${VALUE_NAMES[checklistState].toLowerCase()}`,
+      `checklist ${VALUE_NAMES[checklistState].toLowerCase()}` +
+      (steps.total > 0 ? `, ${steps.ticked} of ${steps.total} ticked` : "") +
+      (preview ? `. ${FIELD_NAMES[preview.note]}: ${preview.text}` : ""),
     onAccessibilityAction: ({ nativeEvent }) => actions[nativeEvent.actionName]?.(),
   };
   if (isSelected !== undefined) {

@@ -1,8 +1,20 @@
-import { act } from "expo-router/testing-library";
-import { BackHandler, Platform } from "react-native";
-
-import { find, fire, has, launch, rowIds, screen, storage, stored, tap, toast } from "@testing/app";
-import { rows } from "@testing/rows";
+import {
+  doubleTap,
+  find,
+  fire,
+  has,
+  launch,
+  launchLarge,
+  rowIds,
+  screen,
+  storage,
+  stored,
+  swipe,
+  tap,
+  toast,
+  type,
+} from "@testing/app";
+import { manyRows, rows } from "@testing/rows";
 
 const ROWS = rows({ status: "ready" }, {}, { status: "ready" }, { status: "checked" });
 
@@ -53,13 +65,57 @@ test("Select all passes over folded sections, and nothing acts on no rows", asyn
   expect(stored()).toEqual([ROWS[0], ROWS[2]]);
 });
 
-if (Platform.OS === "android") {
-  test("the Back button ends selection, not the app", async () => {
-    const listen = jest.spyOn(BackHandler, "addEventListener");
-    await launch(ROWS);
-    await tap("select-start");
-    const [, onBack] = listen.mock.lastCall;
-    act(() => expect(onBack()).toBe(true));
-    expect(has("select-start")).toBe(true);
-  });
-}
+test("a row that is only holding its place is never selected", async () => {
+  await launch(ROWS);
+  await tap("status-chip-ready");
+  await swipe("r0", "right");
+  await fire(find("release-row-r2"), "longPress");
+  await tap("select-all", "select-all", "status-chip-ready");
+  expect(screen.getByText("1 selected")).toBeVisible();
+  await tap("bulk-priority", "pick-priority-low");
+  expect(stored().filter((row) => row.priority === "low")).toMatchObject([{ id: "r2" }]);
+});
+
+test("five taps start three platforms' next releases, in one write with one Undo", async () => {
+  const platforms = ["iOS", "Android", "Web"];
+  const week = rows(
+    ...platforms.map((platformNote) => ({
+      platformNote,
+      status: "ready",
+      riskNote: "[ ] Risk",
+      shipNote: "Stores:\n- [x] Submit\nWent well",
+    }))
+  );
+  await launch(week, { "settings.v1": {} });
+  await fire(find("release-row-r0"), "longPress");
+  await tap("release-row-r1", "release-row-r2", "bulk-next");
+  await type("next-version-input", " 2.5 ");
+  await doubleTap("next-save");
+  expect(stored().slice(3)).toMatchObject(
+    platforms.map((platformNote) => ({
+      platformNote,
+      versionNote: "2.5",
+      status: "draft",
+      riskNote: "",
+      shipNote: "Stores:\n- [ ] Submit",
+    }))
+  );
+  expect(storage.writes).toEqual([["releases.v1"]]);
+  await tap("toast-undo");
+  expect(stored()).toEqual(week);
+});
+
+test("Start next adds nothing if not all of it fits in 20,000", async () => {
+  await launchLarge(manyRows(19_999));
+  await tap(
+    "select-start",
+    ...rowIds()
+      .slice(0, 2)
+      .map((id) => `release-row-${id}`),
+    "bulk-next"
+  );
+  await type("next-version-input", "3");
+  await tap("next-save");
+  expect(toast()).toHaveTextContent(/No room for 2 more releases.*20,000/);
+  expect(storage.writes).toEqual([]);
+});

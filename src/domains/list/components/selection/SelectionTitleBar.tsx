@@ -8,7 +8,7 @@ import { selectListedRows, selectTally } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 import { withCommas } from "@/utils/text";
 
-import { endSelection, selectAllListed, selectNone } from "../../store/actions";
+import { endSelection, selectAllListed, selectNone } from "../../store/selection";
 import { useList } from "../../store/state";
 
 export function SelectionTitleBar(): ReactNode {

@@ -1,0 +1,2 @@
+/** On phones the keyboard keeps the key that cancels a composition to itself. */
+export function useCompositionEscape(): void {}

@@ -1,0 +1,119 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { readLines } from "@/core/notes/lines";
+import { countSteps } from "@/core/notes/steps";
+import { LONG_NOTES } from "@/core/release/fields";
+import { SHORT_NOTE_NAMES, versionAndPlatform } from "@/core/release/names";
+import type { Release } from "@/core/release/release";
+import { isReadyButIncomplete } from "@/core/release/rules";
+import { shortTime } from "@/core/release/times";
+import { previewOf, type Preview } from "@/core/view/preview";
+import { CHECKLIST_ICONS, IncompleteTag, PriorityTag } from "@/domains/releases";
+import { themed } from "@/theme/themed";
+import { flexRow, spacing, typography } from "@/theme/tokens";
+import { prefixFor } from "@/utils/direction";
+
+import { highlighted } from "./highlighted";
+import { rowAccess } from "./rowAccess";
+import { StatusButton } from "./StatusButton";
+
+export interface RowContentProps {
+  release: Release;
+  /** The release that the note line comes from. A swiped row keeps the line that it had. */
+  previewed: Release;
+  words: readonly string[];
+  today: number;
+  /** Under large text each line's main text takes the whole width. */
+  isCramped: boolean;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  /** Absent in the copy that slides under a swipe, which is only for the eye. */
+  controls?: { onPress: () => void; onPressStatus: () => void };
+}
+
+/** A row's three lines. Its texts are React Native's own, since a list draws so many. */
+export function RowContent({
+  release,
+  previewed,
+  words,
+  today,
+  isCramped,
+  isSelected,
+  controls,
+}: RowContentProps): ReactNode {
+  const styles = useStyles();
+  const isSelecting = isSelected !== undefined;
+  const preview = previewOf(previewed, words);
+  const isAtRisk = previewed.status === "ship_risk" || previewed.status === "needs_details";
+  const steps = countSteps(LONG_NOTES.flatMap((note) => readLines(release[note])));
+  const main = isCramped ? styles.wholeLine : styles.main;
+
+  return (
+    <>
+      <View style={styles.head}>
+        <View
+          {...(controls && rowAccess({ release, preview, steps, isSelected }, controls.onPress))}
+          style={[styles.title, main]}
+        >
+          {isSelecting && (
+            <Icon name={isSelected ? "checkbox" : "square-outline"} color="primary" />
+          )}
+          <Text style={styles.label}>{highlighted(release.label, words, styles.match)}</Text>
+        </View>
+        <StatusButton
+          release={release}
+          isSelecting={isSelecting}
+          onPress={controls?.onPressStatus}
+        />
+      </View>
+      <View style={styles.facts}>
+        <Text style={[styles.version, main]}>
+          {highlighted(versionAndPlatform(release), words, styles.match)}
+        </Text>
+        <Icon name={CHECKLIST_ICONS[release.checklistState]} color="secondary" size="small" />
+        {steps.total > 0 && <Text style={styles.ticked}>{`${steps.ticked}/${steps.total}`}</Text>}
+        <PriorityTag priority={release.priority} />
+      </View>
+      <View style={styles.foot}>
+        <Text numberOfLines={isAtRisk || isCramped ? 2 : 1} style={[styles.preview, main]}>
+          {preview && (
+            <Text style={styles.noteName}>{prefixFor(preview.text, nameOf(preview))}</Text>
+          )}
+          {preview && highlighted(preview.text, words, styles.match)}
+        </Text>
+        {isReadyButIncomplete(release) ? (
+          <IncompleteTag />
+        ) : (
+          <Text style={styles.time}>{shortTime(release.updatedAt, today)}</Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+function nameOf({ note, openSteps }: Preview): string {
+  return SHORT_NOTE_NAMES[note] + (openSteps > 1 ? ` · ${openSteps} open` : "");
+}
+
+const line = { ...flexRow, flexWrap: "wrap", columnGap: spacing.sm } as const;
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    // The first line is a thumb high, and the second moves up into what its text leaves free.
+    head: { ...line, alignItems: "flex-start", marginBottom: -10, zIndex: 1 },
+    facts: { ...line },
+    foot: { ...line, alignItems: "flex-end" },
+    main: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+    wholeLine: { width: "100%" },
+    title: { ...flexRow, gap: spacing.sm, paddingVertical: 11 },
+    label: { ...typography.strong, flex: 1, color: palette.text, textAlign: "left" },
+    version: { ...typography.small, fontWeight: "500", color: palette.text, textAlign: "left" },
+    ticked: { ...typography.caption, marginLeft: -spacing.xs, color: palette.secondary },
+    preview: { ...typography.small, color: palette.secondary },
+    noteName: { ...typography.overline, lineHeight: typography.small.lineHeight },
+    time: { ...typography.caption, paddingBottom: 1, color: palette.secondary },
+    match: { color: palette.text, backgroundColor: palette.highlight },
+  })
+);

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from "react";
+
+import { Sheet } from "@/components/feedback/Sheet";
+import { useOverlay } from "@/components/feedback/useOverlay";
+import { Button } from "@/components/ui/Button";
+import { TextField } from "@/components/ui/TextField";
+import { findRelease } from "@/core/notebook/notebook";
+import { NOTE_LIMITS } from "@/core/release/fields";
+import { startNextReleases } from "@/store/releaseActions";
+import { useNotebook } from "@/store/state";
+import { counted, isBlank } from "@/utils/text";
+
+import { endSelection } from "../../store/selection";
+import { closePrompt } from "../../store/state";
+
+/** Asks once for the version of the releases that follow the selected ones. */
+export function StartNextSheet({ ids }: { ids: readonly string[] }): ReactNode {
+  const control = useOverlay(closePrompt);
+  const current = useNotebook((state) => findRelease(state, ids[0])?.versionNote);
+  const [version, setVersion] = useState("");
+  // Releases that go by no version can be followed by more of the same.
+  const canStart = !current || !isBlank(version);
+
+  const start = (): void => {
+    if (canStart) control.close(() => startNextReleases(ids, version) && endSelection());
+  };
+  return (
+    <Sheet
+      control={control}
+      title="Start next"
+      subtitle="Each keeps its label, platform, priority and steps, unticked."
+    >
+      <TextField
+        autoFocus
+        label="New version"
+        placeholder={current ? `What follows ${current}` : "2.4.0"}
+        value={version}
+        maxLength={NOTE_LIMITS.versionNote}
+        onChangeText={setVersion}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onEnter={start}
+        testID="next-version-input"
+      />
+      <Button
+        kind="solid"
+        title={`Add ${counted(ids.length, "release")}`}
+        disabled={!canStart}
+        onPress={start}
+        testID="next-save"
+      />
+    </Sheet>
+  );
+}

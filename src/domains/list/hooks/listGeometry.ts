@@ -1,0 +1,20 @@
+import type { FlashListRef } from "@shopify/flash-list";
+
+import type { Entry } from "@/core/view/filter";
+import type { Placed } from "@/core/view/place";
+
+export type EntryList = FlashListRef<Entry>;
+
+/** The entries inside the list's frame, from the top. */
+export function entriesInSight(list: EntryList | null): Placed[] {
+  const entries = list?.props.data;
+  if (!entries?.length || !list?.getLayout(0)) return [];
+
+  const offset = list.getAbsoluteLastScrollOffset();
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return entries.slice(Math.max(startIndex, 0), Math.max(endIndex + 1, 0)).map((entry, at) => {
+    const index = startIndex + at;
+    const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+    return { entry, index, top: y - offset, height };
+  });
+}

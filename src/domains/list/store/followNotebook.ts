@@ -1,0 +1,26 @@
+import { refreshed } from "@/core/view/sections";
+import { useNotebook } from "@/store/state";
+
+import { selectWhere } from "./selection";
+import { useList } from "./state";
+import { endHold } from "./swiping";
+
+/** Keeps the list's state true to the notebook, until the returned function is called. */
+export function followNotebook(): () => void {
+  const unsubscribe = useNotebook.subscribe((now, before) => {
+    const isSameView = now.filter === before.filter && now.settings === before.settings;
+    if (isSameView && now.releases === before.releases) return;
+
+    const { held, selectedIds } = useList.getState();
+    if (held && isSameView && now.releases.length === before.releases.length) {
+      useList.setState({ held: { ...held, entries: refreshed(held.entries, now.releases) } });
+    } else {
+      endHold();
+    }
+    if (selectedIds) selectWhere((id) => selectedIds.has(id));
+  });
+  return () => {
+    unsubscribe();
+    useList.setState(useList.getInitialState());
+  };
+}

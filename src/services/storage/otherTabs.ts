@@ -1,4 +1,0 @@
-/** A phone has no other tabs. */
-export function onOtherTabWrite(_listener: () => void): () => void {
-  return () => {};
-}

@@ -1,0 +1,25 @@
+import type { Unsaved } from "@/core/notebook/unsaved";
+import { sameFields } from "@/core/release/rules";
+import { isBlank } from "@/utils/text";
+
+import { save } from "./persistence";
+import { getState, setState } from "./state";
+
+/** Text is stored only while there is something to lose. */
+export function keepUnsaved(item: Unsaved): void {
+  const isEmpty = "text" in item ? isBlank(item.text) : sameFields(item.values, item.initial);
+  if (isEmpty) return discardUnsaved(item.id);
+  setState({ unsaved: [item, ...allBut(item.id)] });
+  void save();
+}
+
+export function discardUnsaved(id: string): void {
+  const unsaved = allBut(id);
+  if (unsaved.length === getState().unsaved.length) return;
+  setState({ unsaved });
+  void save();
+}
+
+function allBut(id: string): Unsaved[] {
+  return getState().unsaved.filter((item) => item.id !== id);
+}
