@@ -2,30 +2,17 @@ import type { Settings } from "@/core/notebook/settings";
 import type { Release } from "@/core/release/release";
 import { localDay } from "@/core/release/times";
 
-const COLUMNS: Record<string, keyof Release> = {
-  label: "label",
-  version: "versionNote",
-  platform: "platformNote",
-  risk: "riskNote",
-  ship: "shipNote",
-  follow_up: "followUpNote",
-  priority: "priority",
-  checklist_state: "checklistState",
-  status: "status",
-  created_at: "createdAt",
-  updated_at: "updatedAt",
-};
+import { guarded, quoted } from "./cells";
+import { COLUMNS } from "./columns";
 
 const SEPARATORS = { comma: ",", semicolon: ";" };
-const RUNS_AS_FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 // Spreadsheets may split on any of the three separators, whichever one the file uses.
 const NEEDS_QUOTES = /[",;\t\r\n]/;
 const BYTE_ORDER_MARK = "\ufeff";
 
 function cell(value: string): string {
-  const text = value.replaceAll("\0", "");
-  const guarded = RUNS_AS_FORMULA.test(text) ? `'${text}` : text;
-  return NEEDS_QUOTES.test(guarded) ? `"${guarded.replaceAll('"', '""')}"` : guarded;
+  const text = guarded(value.replaceAll("\0", ""));
+  return NEEDS_QUOTES.test(text) ? quoted(text) : text;
 }
 
 /** The header, then one RFC 4180 record for each row. */
