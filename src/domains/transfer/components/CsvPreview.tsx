@@ -28,6 +28,10 @@ export function CsvPreview({ rows }: { rows: readonly Release[] }): ReactNode {
           </Text>
         ))}
       </Card>
+      <Text variant="caption" color="secondary">
+        Spreadsheets turn 2.10 into 2.1 unless the column is read as text. A leading apostrophe
+        guards against formulas.
+      </Text>
     </Labelled>
   );
 }
