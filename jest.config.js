@@ -1,7 +1,7 @@
 const SCRIPTS = "\\.[jt]sx?$";
 const MODULES = "\\.mjs$";
 /** These ship only as ES modules. */
-const UNBUILT = "@shopify/flash-list|memoize-one|node-diff3";
+const UNBUILT = "@exodus/bytes|@shopify/flash-list|memoize-one|node-diff3";
 
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@testing/(.*)$": "<rootDir>/testing/$1" },
@@ -24,7 +24,7 @@ function phone(platform) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${UNBUILT}|`)
     ),
-    setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
+    setupFilesAfterEnv: ["<rootDir>/testing/setup.js", "<rootDir>/testing/device/decoder.js"],
   };
 }
 

@@ -1,0 +1,88 @@
+import {
+  CHECKLIST_STATES,
+  isLongNote,
+  NOTE_LIMITS,
+  PRIORITIES,
+  STATUSES,
+  type Choices,
+  type Note,
+} from "@/core/release/fields";
+import { FIELD_NAMES, VALUE_NAMES } from "@/core/release/names";
+import type { ReleaseFields } from "@/core/release/release";
+import { counted, isBlank, LINE_BREAK, singleLine, withCommas } from "@/utils/text";
+
+import { unguarded } from "./cells";
+import type { Field } from "./columns";
+import type { CsvHeader } from "./header";
+import { keyword } from "./keyword";
+import { cited } from "./remarks";
+
+/** Loading keeps a note that is over its limit, so an export may hold one. */
+const EXPORTED_NOTE_LIMIT = 10_000;
+const NOTES = Object.keys(NOTE_LIMITS) as Note[];
+
+type FieldsResult =
+  { kind: "read"; fields: ReleaseFields; doubts: string[] } | { kind: "leftOut"; reason: string };
+
+export function cellOf(cells: readonly string[], { columns }: CsvHeader, field: Field): string {
+  return cells[columns.get(field) ?? cells.length] ?? "";
+}
+
+/** The notes and choices of one record. */
+export function readFields(
+  cells: readonly string[],
+  header: CsvHeader,
+  defaults: ReleaseFields
+): FieldsResult {
+  if (header.cells.every((name, at) => name === cells[at])) {
+    return { kind: "leftOut", reason: "It repeats the header." };
+  }
+
+  const fields = { ...defaults };
+  for (const note of NOTES) {
+    const cell = cellOf(cells, header, note);
+    const text = header.isExport ? unguarded(cell) : typedNote(cell, note);
+    const limit = header.isExport && isLongNote(note) ? EXPORTED_NOTE_LIMIT : NOTE_LIMITS[note];
+    if (note === "label" && isBlank(text)) return { kind: "leftOut", reason: "It has no label." };
+    if (text.length > limit) {
+      const length = counted(text.length, "character");
+      const reason = `${FIELD_NAMES[note]} has ${length}, and the limit is ${withCommas(limit)}.`;
+      return { kind: "leftOut", reason };
+    }
+    fields[note] = text;
+  }
+
+  const doubts: string[] = [];
+  const readChoice = <F extends keyof Choices>(
+    field: F,
+    values: readonly ReleaseFields[F][]
+  ): void => {
+    const cell = cellOf(cells, header, field);
+    const word = keyword(cell);
+    const value = values.find((known) => keyword(known) === word);
+    if (value) fields[field] = value;
+    else if (!isBlank(cell)) {
+      const fallback = VALUE_NAMES[defaults[field]];
+      doubts.push(`${FIELD_NAMES[field]} ${cited(cell)} is unknown, and becomes ${fallback}.`);
+    }
+  };
+  readChoice("status", STATUSES);
+  readChoice("priority", PRIORITIES);
+  readChoice("checklistState", CHECKLIST_STATES);
+
+  const strays = cells.filter((cell, at) => cell.trim() && !header.cells[at]?.trim());
+  if (strays.length > 0) {
+    doubts.push(`${cited(strays.join(", "))} has no column name above it, and is left out.`);
+  }
+  if (header.isExport && cells.length < header.cells.length) {
+    doubts.push(`It has ${cells.length} of ${header.cells.length} cells, so it may be cut short.`);
+  }
+  return { kind: "read", fields, doubts };
+}
+
+/** A cell from a sheet, as the editor would have stored it. */
+function typedNote(cell: string, note: Note): string {
+  if (!isLongNote(note)) return singleLine(unguarded(cell.trim())).trim();
+  // Text from a web page has no-break spaces, with which "[ ]" would not be a step.
+  return unguarded(LINE_BREAK.test(cell) ? cell : cell.trim()).replaceAll("\u00a0", " ");
+}
