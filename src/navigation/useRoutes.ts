@@ -11,6 +11,8 @@ interface Routes {
   openEditor: (link?: EditorLink) => void;
   /** With no scope, Export starts on the current view if a filter is on. */
   openExport: (scope?: "all") => void;
+  openImport: () => void;
+  showList: () => void;
   showInList: (id: string) => void;
   openSettings: () => void;
   back: () => void;
@@ -36,6 +38,8 @@ export function useRoutes(): Routes {
     router.push(href);
   };
 
+  const showList = (): void => router.dismissTo("/");
+
   return {
     openRelease: (id) => push({ pathname: "/release", params: { id } }),
     openEditor: (link = {}) => {
@@ -44,9 +48,11 @@ export function useRoutes(): Routes {
       push({ pathname: "/editor", params: { unsaved: newId(), ...link } });
     },
     openExport: (scope) => push({ pathname: "/export", params: scope && { scope } }),
+    openImport: () => push("/import"),
+    showList,
     showInList: (id) => {
       revealRelease(id);
-      router.dismissTo("/");
+      showList();
     },
     openSettings: () => push("/settings"),
     back: () => {

@@ -1,1 +1,2 @@
 export { CsvExportScreen } from "./components/CsvExportScreen";
+export { CsvImportScreen } from "./components/CsvImportScreen";

@@ -10,7 +10,7 @@ import { clearFilters, includeNotes } from "@/store/viewActions";
 import { noteMatchesOffer } from "./NoteMatchesLine";
 
 export function EmptyList(): ReactNode {
-  const { openEditor } = useRoutes();
+  const { openEditor, openImport } = useRoutes();
   const hasRows = useNotebook((state) => state.releases.length > 0);
   const isLocked = useNotebook((state) => state.lock !== null);
 
@@ -20,6 +20,7 @@ export function EmptyList(): ReactNode {
   return (
     <EmptyView icon="rocket-outline" title="No releases yet. Add your first release.">
       <Button kind="solid" icon="add" title="Add" onPress={openEditor} testID="add-first-release" />
+      <Button kind="plain" title="Import CSV" onPress={openImport} testID="open-import" />
     </EmptyView>
   );
 }

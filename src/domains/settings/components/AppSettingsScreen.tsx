@@ -7,6 +7,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { CHOICE_SEGMENTS } from "@/domains/releases";
 import { BackButton } from "@/navigation/BackButton";
 import { ScreenFrame } from "@/navigation/ScreenFrame";
+import { useRoutes } from "@/navigation/useRoutes";
 import { APP_VERSION } from "@/services/appVersion";
 import { changeSettings } from "@/store/settingsActions";
 import { useNotebook } from "@/store/state";
@@ -26,6 +27,7 @@ const PRIVACY =
   "no cloud backup, so an export is the only copy.";
 
 export function AppSettingsScreen(): ReactNode {
+  const { openImport } = useRoutes();
   const { defaultStatus, csvDelimiter } = useNotebook((state) => state.settings);
   const isLocked = useNotebook((state) => state.lock !== null);
   const hasCorruptCopy = useNotebook((state) => state.hasCorruptCopy);
@@ -65,6 +67,13 @@ export function AppSettingsScreen(): ReactNode {
         {hasCorruptCopy && <DamagedTextGroup />}
         {!isLocked && (
           <SettingsGroup title="Data">
+            <Touchable label="Import CSV" onPress={openImport} testID="open-import">
+              <SettingsRow
+                icon="download-outline"
+                title="Import CSV"
+                detail="From an export or a spreadsheet"
+              />
+            </Touchable>
             <Touchable
               label="Delete all releases"
               onPress={() => setIsAsking(true)}
