@@ -32,7 +32,10 @@ function phone(platform) {
 const pure = {
   ...shared,
   displayName: "pure",
-  testMatch: ["<rootDir>/src/{core,theme,utils}/**/*.test.js", "<rootDir>/{patches,plugins}/*.test.js"],
+  testMatch: [
+    "<rootDir>/src/{core,theme,utils}/**/*.test.js",
+    "<rootDir>/{patches,plugins}/*.test.js",
+  ],
   transform: { [SCRIPTS]: "babel-jest", [MODULES]: "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!(${UNBUILT}))`],
   setupFiles: ["<rootDir>/testing/seed.js"],

@@ -13,7 +13,12 @@ test("however the data and the scroll change, no cell repeats a row or outlives 
     for (const { ids, scrolled } of views) {
       const first = scrolled % ids.length;
       const drawn = new ConsecutiveNumbers(first, Math.min(first + 3, ids.length - 1));
-      cells.sync((index) => ids[index], () => "row", drawn, ids.length);
+      cells.sync(
+        (index) => ids[index],
+        () => "row",
+        drawn,
+        ids.length
+      );
 
       const indices = [...cells.getRenderStack().values()].map(({ index }) => index);
       expect(new Set(indices).size).toBe(indices.length);

@@ -1,6 +1,10 @@
 const { notebook } = require("./rows");
 
 const [withSteps, release] = notebook;
+const CELLS = `Name;Version;Platform;Status;Owner
+Spring;2.4;iOS;Blocked;QA
+;2.5
+${release.label};${release.versionNote};${release.platformNote}`;
 const line = { id: "l", releaseId: release.id, note: "shipNote", kind: "step", text: "Tag it" };
 const outdatedEdit = {
   id: "d",
@@ -92,6 +96,9 @@ exports.SCENES = {
   },
   export: { reach: (app) => app.tap("open-export") },
   "export-empty": { releases: [], reach: (app) => app.tap("open-export") },
+  import: { releases: [], reach: (app) => app.tap("open-import") },
+  "import-preview": { url: "/import", reach: (app) => app.type("import-paste", CELLS) },
+  "import-refusal": { url: "/import", reach: (app) => app.type("import-paste", "Version\n2.4") },
   settings: { reach: (app) => app.tap("open-settings") },
   "delete-all": { reach: (app) => app.tap("open-settings", "delete-all") },
   empty: { releases: [] },

@@ -3,7 +3,7 @@ import type { Release } from "@/core/release/release";
 import { blankFields } from "@/core/release/rules";
 import { storedTime } from "@/core/release/times";
 
-import { textOf } from "./decode";
+import { decode } from "./decode";
 import { matchRows, type Matches } from "./matching";
 import { readTable, type CsvTable, type TableRow } from "./readTable";
 import { MAX_IMPORT_BYTES, REASONS, Refusal } from "./refusals";
@@ -15,6 +15,7 @@ export type ImportInput =
 
 export interface ImportPlan extends Matches, Omit<CsvTable, "rows"> {
   kind: "planned";
+  isUtf8: boolean;
 }
 
 export type ImportOutcome = ImportPlan | { kind: "refused"; reason: string };
@@ -29,7 +30,7 @@ export function* planImport(
     if (input.kind !== "read") throw new Refusal(REASONS[input.kind]);
     const { data } = input;
     if (data.length > MAX_IMPORT_BYTES) throw new Refusal(REASONS.tooLarge);
-    const text = typeof data === "string" ? data.replace(/^\ufeff/, "") : textOf(data);
+    const { text, isUtf8 } = decode(data);
 
     const { rows, ...remarks } = yield* between(
       0,
@@ -40,7 +41,7 @@ export function* planImport(
     const count = matches.newRows.length;
     const room = Math.max(0, MAX_RELEASES - releases.length);
     if (count > room) throw new Refusal(REASONS.noRoom(count, room));
-    return { kind: "planned", ...remarks, ...matches };
+    return { kind: "planned", isUtf8, ...remarks, ...matches };
   } catch (error) {
     return {
       kind: "refused",

@@ -62,6 +62,10 @@ test.each([
   expect(fieldsOf(data)).toEqual(fieldsOf(spreadsheet));
 });
 
+test.each(["latin1", "utf8"])("reads a tiny %s file with one accent", (encoding) => {
+  expect(labelsOf(Buffer.from("Name\nSeñalito", encoding))).toEqual(["Señalito"]);
+});
+
 test("reads UTF-8 whose first accent comes late", () => {
   const file = Buffer.from(`Label\n${"Spring release\n".repeat(5000)}Café 星の地図`);
   expect(labelsOf(file).at(-1)).toBe("Café 星の地図");

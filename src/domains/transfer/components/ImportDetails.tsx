@@ -38,6 +38,11 @@ export function ImportDetails({
   const defaultStatus = useNotebook((state) => state.settings.defaultStatus);
   return (
     <>
+      {!plan.isUtf8 && (
+        <Text variant="small" color="warning">
+          This file is not in UTF-8. If any letters look wrong, save it again as “CSV UTF-8”.
+        </Text>
+      )}
       <PreviewList title="Rows left out" items={plan.leftOut} describe={numbered} />
       <PreviewList title="Columns left out" items={plan.unusedColumns} describe={cited} />
       <PreviewList title="Values to check" items={plan.doubts} describe={numbered} />
