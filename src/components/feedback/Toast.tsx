@@ -30,7 +30,7 @@ export function Toast({ tone, title, detail, action }: ToastProps): ReactNode {
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" numberOfLines={4}>
             {detail}
           </Text>
         )}

@@ -48,5 +48,5 @@ export function SummaryCard({ release, showsName }: SummaryCardProps): ReactNode
 const styles = StyleSheet.create({
   card: { gap: 6, paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 6 },
   facts: { ...flexRow, flexWrap: "wrap", gap: spacing.sm },
-  times: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  times: { flexGrow: 1, flexShrink: 1, minWidth: 128, textAlign: "right" },
 });

@@ -10,7 +10,7 @@ export type Prompt =
   | { kind: "delete" | "startNext" | keyof Choices; ids: readonly string[] };
 
 /** A row as it was before it was swiped. */
-export interface HeldRow {
+interface HeldRow {
   release: Release;
   height: number | undefined;
 }

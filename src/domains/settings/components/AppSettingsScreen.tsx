@@ -67,7 +67,11 @@ export function AppSettingsScreen(): ReactNode {
         {hasCorruptCopy && <DamagedTextGroup />}
         {!isLocked && (
           <SettingsGroup title="Data">
-            <Touchable label="Import CSV" onPress={openImport} testID="open-import">
+            <Touchable
+              label="Import CSV from an export or a spreadsheet"
+              onPress={openImport}
+              testID="open-import"
+            >
               <SettingsRow
                 icon="download-outline"
                 title="Import CSV"
