@@ -22,9 +22,9 @@ for (const [reducedMotion, moves] of [
     page,
   }) => {
     await page.emulateMedia({ reducedMotion });
-    await app.launch(rows({}));
+    await app.launch();
     await page.evaluate(watchTransform, "scale");
-    await app.id("add-release").click({ delay: 600 });
+    await app.id("add-first-release").click({ delay: 600 });
     const seen = await page.evaluate(() => window.seen);
     expect(seen.some((scale) => scale > 0.96 && scale < 1)).toBe(moves);
   });

@@ -14,7 +14,8 @@ function linesOf(box) {
   const lines = [];
   for (const child of children) {
     const line = lines.at(-1);
-    if (line?.some(({ bottom }) => child.top < bottom - 1)) line.push(child);
+    const top = child.top - marginOf(child.style, "top");
+    if (line?.some(({ bottom }) => top < bottom - 1)) line.push(child);
     else lines.push([child]);
   }
   return lines;

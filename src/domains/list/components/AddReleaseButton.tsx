@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
-import { PressableScale } from "@/components/ui/PressableScale";
+import { Touchable } from "@/components/ui/Touchable";
 import { useRoutes } from "@/navigation/useRoutes";
 import { useNotebook } from "@/store/state";
 import { themed } from "@/theme/themed";
@@ -10,6 +10,7 @@ import { radius } from "@/theme/tokens";
 
 import { useList } from "../store/state";
 
+/** It dims and does not spring, so that a launch need not load Reanimated's animated views. */
 export function AddReleaseButton(): ReactNode {
   const styles = useStyles();
   const { openEditor } = useRoutes();
@@ -18,14 +19,9 @@ export function AddReleaseButton(): ReactNode {
   const isLocked = useNotebook((state) => state.lock !== null);
   if (isRowSwiped || isLocked) return null;
   return (
-    <PressableScale
-      label="Add release"
-      onPress={openEditor}
-      testID="add-release"
-      style={styles.button}
-    >
+    <Touchable label="Add release" onPress={openEditor} testID="add-release" style={styles.button}>
       <Icon name="add" color="onSolid" size="huge" />
-    </PressableScale>
+    </Touchable>
   );
 }
 

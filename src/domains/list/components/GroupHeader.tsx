@@ -9,9 +9,11 @@ import type { Section } from "@/core/view/filter";
 import { STATUS_LOOKS } from "@/domains/releases";
 import { selectIsSearching } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
-import { flexRow, MIN_TOUCH_SIZE, spacing } from "@/theme/tokens";
+import { flexRow, spacing } from "@/theme/tokens";
 import { PRESS_DELAY_MS } from "@/utils/taps";
 import { counted, withCommas } from "@/utils/text";
+
+import { MIN_HEIGHTS } from "../hooks/listGeometry";
 
 interface GroupHeaderProps {
   section: Section;
@@ -43,6 +45,11 @@ export function GroupHeader({ section, onFold }: GroupHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { ...flexRow, gap: spacing.sm, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs },
+  header: {
+    ...flexRow,
+    gap: spacing.sm,
+    minHeight: MIN_HEIGHTS.section,
+    paddingHorizontal: spacing.xs,
+  },
   name: { flexShrink: 1 },
 });

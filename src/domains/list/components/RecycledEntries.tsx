@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import type { ReactNode, RefObject } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { useState, type ReactNode, type RefObject } from "react";
+import { Platform, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBreakpoint } from "@/components/layout/useBreakpoint";
@@ -8,13 +8,13 @@ import type { Entry } from "@/core/view/filter";
 import { isSection } from "@/core/view/sections";
 import { useToday } from "@/domains/releases";
 import { useRoutes } from "@/navigation/useRoutes";
-import { selectEntries, selectWords } from "@/store/selectors";
+import { selectWords } from "@/store/selectors";
 import { useNotebook } from "@/store/state";
 import { centeredColumn, spacing } from "@/theme/tokens";
 
 import type { EntryList } from "../hooks/listGeometry";
 import { useListPlace } from "../hooks/useListPlace";
-import { useList } from "../store/state";
+import { useStagedEntries } from "../hooks/useStagedEntries";
 
 import { EmptyList } from "./EmptyList";
 import { GroupHeader } from "./GroupHeader";
@@ -35,8 +35,8 @@ const keyOf = (entry: Entry): string => entry.id;
 const typeOf = (entry: Entry): string => (isSection(entry) ? "section" : "row");
 
 export function RecycledEntries({ listRef }: { listRef: RefObject<EntryList | null> }): ReactNode {
-  const listed = useNotebook(selectEntries);
-  const heldEntries = useList((state) => state.held?.entries);
+  const [frameHeight, setFrameHeight] = useState(useWindowDimensions().height);
+  const entries = useStagedEntries(frameHeight);
   const words = useNotebook(selectWords);
   const revealed = useNotebook((state) => state.revealed);
   const { minHeight, onLayoutCommitted, onScroll, fold } = useListPlace(listRef);
@@ -62,7 +62,7 @@ export function RecycledEntries({ listRef }: { listRef: RefObject<EntryList | nu
     <>
       <FlashList
         ref={listRef}
-        data={heldEntries ?? listed}
+        data={entries}
         // A row is revealed at the next layout, which this brings about.
         extraData={revealed}
         renderItem={renderItem}
@@ -76,6 +76,7 @@ export function RecycledEntries({ listRef }: { listRef: RefObject<EntryList | nu
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         onCommitLayoutEffect={onLayoutCommitted}
+        onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
         onScroll={onScroll}
         testID="release-list"
       />

@@ -27,6 +27,7 @@ export function StatusFilterChip({ status }: { status: Status }): ReactNode {
   const scale = useBarTextScale();
   const { width, withIconBelow } = COUNT[useIsNarrow() ? "narrow" : "regular"];
   const { icon, tone } = STATUS_LOOKS[status];
+  const hasIcon = count < withIconBelow;
   return (
     <Chip
       label={`${VALUE_NAMES[status]} ${count}`}
@@ -39,9 +40,7 @@ export function StatusFilterChip({ status }: { status: Status }): ReactNode {
       ]}
     >
       <View style={[styles.count, { minWidth: width * scale }]}>
-        {count < withIconBelow && (
-          <Icon name={isOn ? "checkmark" : icon} color={tone} size="small" />
-        )}
+        {hasIcon && <Icon name={isOn ? "checkmark" : icon} color={tone} size="small" />}
         <Text variant={count < 10_000 ? "strong" : "label"} color={isOn ? tone : "text"}>
           {count}
         </Text>

@@ -2,6 +2,10 @@ import type { FlashListRef } from "@shopify/flash-list";
 
 import type { Entry } from "@/core/view/filter";
 import type { Placed } from "@/core/view/place";
+import { MIN_TOUCH_SIZE } from "@/theme/tokens";
+
+/** Headers and rows take these as their `minHeight`, so that a screenful can be counted unseen. */
+export const MIN_HEIGHTS = { section: MIN_TOUCH_SIZE, row: 90 };
 
 export type EntryList = FlashListRef<Entry>;
 

@@ -6,6 +6,7 @@ import { themed } from "@/theme/themed";
 import { cardSurface, spacing } from "@/theme/tokens";
 import { PRESS_DELAY_MS } from "@/utils/taps";
 
+import { MIN_HEIGHTS } from "../../hooks/listGeometry";
 import { toggleSelected } from "../../store/selection";
 import { openPrompt, useList } from "../../store/state";
 
@@ -84,6 +85,11 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     card: {
       ...cardSurface(palette),
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "flex-end",
+      columnGap: spacing.sm,
+      minHeight: MIN_HEIGHTS.row - 2 * ROW_MARGIN,
       paddingHorizontal: spacing.md,
       paddingBottom: spacing.sm,
       userSelect: "none",

@@ -33,7 +33,7 @@ export interface RowContentProps {
   controls?: { onPress: () => void; onPressStatus: () => void };
 }
 
-/** A row's three lines. Its texts are React Native's own, since a list draws so many. */
+/** A row's three lines, for a card that wraps. A list draws so many that they use few, bare views. */
 export function RowContent({
   release,
   previewed,
@@ -52,22 +52,14 @@ export function RowContent({
 
   return (
     <>
-      <View style={styles.head}>
-        <View
-          {...(controls && rowAccess({ release, preview, steps, isSelected }, controls.onPress))}
-          style={[styles.title, main]}
-        >
-          {isSelecting && (
-            <Icon name={isSelected ? "checkbox" : "square-outline"} color="primary" />
-          )}
-          <Text style={styles.label}>{highlighted(release.label, words, styles.match)}</Text>
-        </View>
-        <StatusButton
-          release={release}
-          isSelecting={isSelecting}
-          onPress={controls?.onPressStatus}
-        />
+      <View
+        {...(controls && rowAccess({ release, preview, steps, isSelected }, controls.onPress))}
+        style={[styles.title, main]}
+      >
+        {isSelecting && <Icon name={isSelected ? "checkbox" : "square-outline"} color="primary" />}
+        <Text style={styles.label}>{highlighted(release.label, words, styles.match)}</Text>
       </View>
+      <StatusButton release={release} isSelecting={isSelecting} onPress={controls?.onPressStatus} />
       <View style={styles.facts}>
         <Text style={[styles.version, main]}>
           {highlighted(versionAndPlatform(release), words, styles.match)}
@@ -76,19 +68,15 @@ export function RowContent({
         {steps.total > 0 && <Text style={styles.ticked}>{`${steps.ticked}/${steps.total}`}</Text>}
         <PriorityTag priority={release.priority} />
       </View>
-      <View style={styles.foot}>
-        <Text numberOfLines={isAtRisk || isCramped ? 2 : 1} style={[styles.preview, main]}>
-          {preview && (
-            <Text style={styles.noteName}>{prefixFor(preview.text, nameOf(preview))}</Text>
-          )}
-          {preview && highlighted(preview.text, words, styles.match)}
-        </Text>
-        {isReadyButIncomplete(release) ? (
-          <IncompleteTag />
-        ) : (
-          <Text style={styles.time}>{shortTime(release.updatedAt, today)}</Text>
-        )}
-      </View>
+      <Text numberOfLines={isAtRisk || isCramped ? 2 : 1} style={[styles.preview, main]}>
+        {preview && <Text style={styles.noteName}>{prefixFor(preview.text, nameOf(preview))}</Text>}
+        {preview && highlighted(preview.text, words, styles.match)}
+      </Text>
+      {isReadyButIncomplete(release) ? (
+        <IncompleteTag />
+      ) : (
+        <Text style={styles.time}>{shortTime(release.updatedAt, today)}</Text>
+      )}
     </>
   );
 }
@@ -97,18 +85,14 @@ function nameOf({ note, openSteps }: Preview): string {
   return SHORT_NOTE_NAMES[note] + (openSteps > 1 ? ` · ${openSteps} open` : "");
 }
 
-const line = { ...flexRow, flexWrap: "wrap", columnGap: spacing.sm } as const;
-
 const useStyles = themed((palette) =>
   StyleSheet.create({
     // The first line is a thumb high, and the second moves up into what its text leaves free.
-    head: { ...line, alignItems: "flex-start", marginBottom: -10, zIndex: 1 },
-    facts: { ...line },
-    foot: { ...line, alignItems: "flex-end" },
-    main: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+    facts: { ...flexRow, flexWrap: "wrap", columnGap: spacing.sm, width: "100%", marginTop: -10 },
+    main: { flexGrow: 1, flexShrink: 1, flexBasis: 112, minWidth: 0 },
     wholeLine: { width: "100%" },
     title: { ...flexRow, gap: spacing.sm, paddingVertical: 11 },
-    label: { ...typography.strong, flex: 1, color: palette.text, textAlign: "left" },
+    label: { ...typography.strong, flex: 1, minWidth: 0, color: palette.text, textAlign: "left" },
     version: { ...typography.small, fontWeight: "500", color: palette.text, textAlign: "left" },
     ticked: { ...typography.caption, marginLeft: -spacing.xs, color: palette.secondary },
     preview: { ...typography.small, color: palette.secondary },

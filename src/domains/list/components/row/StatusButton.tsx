@@ -65,9 +65,11 @@ const usePills = themed((palette) =>
 
 const styles = StyleSheet.create({
   button: {
+    alignSelf: "flex-start",
     flexShrink: 1,
     justifyContent: "center",
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 10,
+    zIndex: 1,
   },
 });

@@ -1,0 +1,44 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+
+import type { Entry } from "@/core/view/filter";
+import { isSection } from "@/core/view/sections";
+import { afterPaint } from "@/services/afterPaint";
+import { selectEntries, selectViewKey } from "@/store/selectors";
+import { useNotebook } from "@/store/state";
+
+import { useList } from "../store/state";
+
+import { MIN_HEIGHTS } from "./listGeometry";
+
+/**
+ * What the list holds. What cannot be seen yet waits for the paint: all of a new view below its first
+ * screenful, and any change while another screen covers the list.
+ */
+export function useStagedEntries(frameHeight: number): readonly Entry[] {
+  const entries = useNotebook(selectEntries);
+  const heldEntries = useList((state) => state.held?.entries);
+  const view = useNotebook(selectViewKey);
+  const revealed = useNotebook((state) => state.revealed);
+  const isCovered = !useIsFocused();
+  const [painted, setPainted] = useState({ view: "", revealed, entries });
+  // Not a transition: FlashList takes in its data as it renders, so no render may be dropped.
+  useEffect(
+    () => afterPaint(() => setPainted({ view, revealed, entries })),
+    [view, revealed, entries]
+  );
+
+  if (heldEntries) return heldEntries;
+  // A row that is to be brought into sight may be anywhere.
+  if (revealed !== painted.revealed) return entries;
+  if (isCovered) return painted.entries;
+  return view === painted.view ? entries : filling(entries, frameHeight);
+}
+
+function filling(entries: readonly Entry[], height: number): readonly Entry[] {
+  let filled = 0;
+  const last = entries.findIndex(
+    (entry) => (filled += isSection(entry) ? MIN_HEIGHTS.section : MIN_HEIGHTS.row) >= height
+  );
+  return last < 0 ? entries : entries.slice(0, last + 1);
+}
