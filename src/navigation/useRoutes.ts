@@ -1,5 +1,10 @@
-import { router, useNavigation, type Href } from "expo-router";
-import { useEffect, useRef } from "react";
+import { router, useNavigation, useNavigationContainerRef } from "expo-router";
+import {
+  StackActions,
+  useRoute,
+  type NavigationContainerRef,
+  type ParamListBase,
+} from "expo-router/react-navigation";
 
 import type { EditorLink } from "@/core/notebook/editorLink";
 import { newId } from "@/services/ids";
@@ -21,42 +26,35 @@ interface Routes {
 /** The ways out of a screen. Each visit takes only one, so a double tap navigates once. */
 export function useRoutes(): Routes {
   const navigation = useNavigation();
-  const isPushing = useRef(false);
+  const container: NavigationContainerRef<ParamListBase> = useNavigationContainerRef();
+  const { key } = useRoute();
+  // `navigation.isFocused()` can answer from the last render, which a second tap outruns.
+  const isOnTop = (): boolean => container.getCurrentRoute()?.key === key;
 
-  // The router queues a push, so the screen stays focused for a moment after it.
-  useEffect(
-    () =>
-      navigation.addListener("focus", () => {
-        isPushing.current = false;
-      }),
-    [navigation]
-  );
-
-  const push = (href: Href): void => {
-    if (isPushing.current || !navigation.isFocused()) return;
-    isPushing.current = true;
-    router.push(href);
+  // The router would parse an address and queue it. The navigator acts at once.
+  const push = (route: string, params?: object): void => {
+    if (isOnTop()) navigation.dispatch(StackActions.push(route, params));
   };
 
   const showList = (): void => router.dismissTo("/");
 
   return {
-    openRelease: (id) => push({ pathname: "/release", params: { id } }),
+    openRelease: (id) => push("release", { id }),
     openEditor: (link = {}) => {
       const addsRelease = !link.unsaved && (!link.release || link.as);
       if (addsRelease && !ensureRoom(1)) return;
-      push({ pathname: "/editor", params: { unsaved: newId(), ...link } });
+      push("editor", { unsaved: newId(), ...link });
     },
-    openExport: (scope) => push({ pathname: "/export", params: scope && { scope } }),
-    openImport: () => push("/import"),
+    openExport: (scope) => push("export", scope && { scope }),
+    openImport: () => push("import"),
     showList,
     showInList: (id) => {
       revealRelease(id);
       showList();
     },
-    openSettings: () => push("/settings"),
+    openSettings: () => push("settings"),
     back: () => {
-      if (!navigation.isFocused()) return;
+      if (!isOnTop()) return;
       // After a link or a reload there is no screen beneath.
       if (navigation.canGoBack()) navigation.goBack();
       else router.replace("/");
