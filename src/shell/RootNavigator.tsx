@@ -10,6 +10,7 @@ import { DARK } from "@/theme/palette";
 import { PaletteProvider, usePalette } from "@/theme/themed";
 
 import { OtherTabScreen } from "./OtherTabScreen";
+import { Preloader } from "./Preloader";
 import { useLaunch } from "./useLaunch";
 
 // The web's stack takes a covered screen out of the layout unless the one above is transparent.
@@ -46,6 +47,7 @@ function Routes(): ReactNode {
         <Stack.Screen name="index" />
         <Stack.Screen name="export" options={{ presentation: MODAL }} />
       </Stack>
+      <Preloader />
     </ThemeProvider>
   );
 }

@@ -38,6 +38,7 @@ const split = memoize(splitByStatus);
 const narrow = memoize(narrowed);
 const group = memoize(sectioned);
 const listedRows = memoize(rowsOf);
+
 /** Changes when the filter, search, sort or grouping does. */
 export function selectViewKey({ filter, settings }: NotebookState): string {
   const { statuses, query, includesNotes } = filter;

@@ -1,3 +1,5 @@
+import memoize from "memoize-one";
+
 import type { Release } from "@/core/release/release";
 
 import type { Settings } from "./settings";
@@ -19,9 +21,14 @@ export interface Damage {
   keptRows: number;
 }
 
+// An open screen asks for the same release at every change of the store, each keystroke included.
+const find = memoize((releases: readonly Release[], id: string | null | undefined) =>
+  releases.find((release) => release.id === id)
+);
+
 export function findRelease(
   { releases }: Pick<Notebook, "releases">,
   id: string | null | undefined
 ): Release | undefined {
-  return releases.find((release) => release.id === id);
+  return find(releases, id);
 }

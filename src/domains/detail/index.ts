@@ -1,1 +1,2 @@
+export { ReleaseDetail } from "./components/ReleaseDetail";
 export { ReleaseDetailScreen } from "./components/ReleaseDetailScreen";

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -20,11 +20,11 @@ interface NoteCardProps {
   note: LongNote;
   text: string;
   today: number;
-  onEdit: () => void;
+  onEdit: (note: LongNote) => void;
   onAdd: (note: LongNote) => void;
 }
 
-export function NoteCard({
+export const NoteCard = memo(function NoteCard({
   releaseId,
   note,
   text,
@@ -45,7 +45,7 @@ export function NoteCard({
       <View style={styles.head}>
         <Touchable
           label={`${SHORT_NOTE_NAMES[note]}${remark && `, ${remark}`}. Edit ${name}`}
-          onPress={onEdit}
+          onPress={() => onEdit(note)}
           testID={lines.length === 0 ? `note-${note}` : undefined}
           style={styles.heading}
         >
@@ -72,7 +72,7 @@ export function NoteCard({
           tabIndex={-1}
           onPress={(event) => {
             recordPress(event);
-            onEdit();
+            onEdit(note);
           }}
           testID={`note-${note}`}
           style={styles.lines}
@@ -82,7 +82,7 @@ export function NoteCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },

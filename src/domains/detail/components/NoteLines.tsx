@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -12,6 +12,8 @@ import { StepCheckbox } from "./StepCheckbox";
 
 const INDENT_PER_SPACE = 6;
 const MAX_INDENT = 72;
+/** More than a screen shows. The rest of a long note follows once Detail has opened. */
+const FIRST_LINES = 40;
 
 interface NoteLinesProps {
   releaseId: string;
@@ -22,7 +24,8 @@ interface NoteLinesProps {
 
 /** Each line is a text of its own, so that it takes its own direction. */
 export function NoteLines({ releaseId, note, lines, today }: NoteLinesProps): ReactNode {
-  return lines.map((line, at) => {
+  const count = useDeferredValue(Infinity, lines.length > FIRST_LINES ? FIRST_LINES : undefined);
+  return lines.slice(0, count).map((line, at) => {
     const indent = Math.min(line.indent * INDENT_PER_SPACE, MAX_INDENT);
     if (isStep(line)) {
       const { index, isTicked, number, text } = line;

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
@@ -21,7 +21,7 @@ interface StepCheckboxProps {
 }
 
 /** A step's whole line is its checkbox. */
-export function StepCheckbox({
+export const StepCheckbox = memo(function StepCheckbox({
   releaseId,
   note,
   index,
@@ -49,7 +49,7 @@ export function StepCheckbox({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   step: { flexDirection: "row", gap: spacing.sm, minHeight: MIN_TOUCH_SIZE, paddingVertical: 9 },

@@ -1,5 +1,7 @@
+import memoize from "memoize-one";
 import { useState } from "react";
 
+import type { Release } from "@/core/release/release";
 import { refreshed } from "@/core/view/sections";
 import { selectListedRows } from "@/store/selectors";
 import { getState, useNotebook } from "@/store/state";
@@ -12,9 +14,15 @@ export interface Walk {
   nextId: string | undefined;
 }
 
+/** The releases as they were when one last came or went. No single change does both. */
+const sinceLastCount = memoize(
+  (releases: readonly Release[]) => releases,
+  ([now], [before]) => now.length === before.length
+);
+
 /** Where a release stands in the view that Detail was opened from, less any deleted since. */
 export function useWalk(id: string): Walk | undefined {
-  const releases = useNotebook((state) => state.releases);
+  const releases = useNotebook((state) => sinceLastCount(state.releases));
   const [opened] = useState(() => ({ releases, rows: selectListedRows(getState()) }));
   const rows = releases === opened.releases ? opened.rows : refreshed(opened.rows, releases);
   const index = rows.findIndex((row) => row.id === id);

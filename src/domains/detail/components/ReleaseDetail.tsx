@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { ScrollingColumn } from "@/components/layout/ScrollingColumn";
+import { TitleBar } from "@/components/layout/TitleBar";
+import { Button } from "@/components/ui/Button";
+import { LONG_NOTES, type LongNote } from "@/core/release/fields";
+import { versionAndPlatform } from "@/core/release/names";
+import type { Release } from "@/core/release/release";
+import { QuickChangeSheet } from "@/domains/editing";
+import { DeleteDialog, useToday } from "@/domains/releases";
+import { BackButton } from "@/navigation/BackButton";
+import { ScreenFrame } from "@/navigation/ScreenFrame";
+import { useRoutes } from "@/navigation/useRoutes";
+
+import { useWalk } from "../hooks/useWalk";
+
+import { DetailBar } from "./DetailBar";
+import { NoteCard } from "./NoteCard";
+import { SummaryCard } from "./SummaryCard";
+
+/** A walk replaces the release in place, so that one Back returns to the list. */
+const walkTo = (id: string): void => router.setParams({ id });
+
+interface ReleaseDetailProps {
+  release: Release;
+  onDeleted: (release: Release) => void;
+}
+
+export function ReleaseDetail({ release, onDeleted }: ReleaseDetailProps): ReactNode {
+  const { id } = release;
+  const { back, openEditor } = useRoutes();
+  const walk = useWalk(id);
+  const today = useToday();
+  const [isNameCut, setIsNameCut] = useState(false);
+  const [prompt, setPrompt] = useState<LongNote | "delete">();
+  const closePrompt = (): void => setPrompt(undefined);
+  const editNote = (focus: LongNote): void => openEditor({ release: id, focus });
+
+  const moveOn = (): void => {
+    onDeleted(release);
+    const neighbourId = walk?.nextId ?? walk?.previousId;
+    if (neighbourId) walkTo(neighbourId);
+    else back();
+  };
+
+  return (
+    <ScreenFrame
+      titleBar={
+        <TitleBar
+          title={release.label}
+          subtitle={versionAndPlatform(release)}
+          onCutChange={setIsNameCut}
+          leading={<BackButton />}
+          trailing={
+            <Button
+              kind="plain"
+              title="Edit"
+              onPress={() => openEditor({ release: id })}
+              testID="edit"
+            />
+          }
+        />
+      }
+      bottomBar={
+        <DetailBar
+          walk={walk}
+          onWalk={walkTo}
+          onDuplicate={() => openEditor({ release: id, as: "duplicate" })}
+          onStartNext={() => openEditor({ release: id, as: "next", focus: "versionNote" })}
+          onDelete={() => setPrompt("delete")}
+        />
+      }
+    >
+      <ScrollingColumn topic={id} holdsCards>
+        <SummaryCard release={release} showsName={isNameCut} />
+        {LONG_NOTES.map((note) => (
+          <NoteCard
+            key={note}
+            releaseId={id}
+            note={note}
+            text={release[note]}
+            today={today}
+            onEdit={editNote}
+            onAdd={setPrompt}
+          />
+        ))}
+      </ScrollingColumn>
+      {prompt === "delete" ? (
+        <DeleteDialog ids={[id]} onDeleted={moveOn} onClosed={closePrompt} />
+      ) : (
+        prompt && <QuickChangeSheet release={release} note={prompt} onClosed={closePrompt} />
+      )}
+    </ScreenFrame>
+  );
+}
