@@ -20,6 +20,7 @@ import { cited } from "./remarks";
 /** Loading keeps a note that is over its limit, so an export may hold one. */
 const EXPORTED_NOTE_LIMIT = 10_000;
 const NOTES = Object.keys(NOTE_LIMITS) as Note[];
+const VALUES_BY_KEYWORD = new Map(Object.keys(VALUE_NAMES).map((value) => [keyword(value), value]));
 
 type FieldsResult =
   { kind: "read"; fields: ReleaseFields; doubts: string[] } | { kind: "leftOut"; reason: string };
@@ -58,8 +59,8 @@ export function readFields(
     values: readonly ReleaseFields[F][]
   ): void => {
     const cell = cellOf(cells, header, field);
-    const word = keyword(cell);
-    const value = values.find((known) => keyword(known) === word);
+    const named = VALUES_BY_KEYWORD.get(keyword(cell));
+    const value = values.find((known) => known === named);
     if (value) fields[field] = value;
     else if (!isBlank(cell)) {
       const fallback = VALUE_NAMES[defaults[field]];

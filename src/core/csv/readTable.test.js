@@ -63,7 +63,7 @@ test.each([
 });
 
 test.each(["latin1", "utf8"])("reads a tiny %s file with one accent", (encoding) => {
-  expect(labelsOf(Buffer.from("Name\nSeñalito", encoding))).toEqual(["Señalito"]);
+  expect(labelsOf(Buffer.from("Name\nMañana", encoding))).toEqual(["Mañana"]);
 });
 
 test("reads UTF-8 whose first accent comes late", () => {

@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-import { storedTime } from "@/core/release/times";
+import { isStoredTime, storedTime } from "@/core/release/times";
 
 const LONGEST_TIME = 60;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
@@ -22,6 +22,7 @@ export interface TimeReadings {
 type DayOrder = keyof TimeReadings;
 
 export function readTime(cell: string): TimeReadings {
+  if (isStoredTime(cell)) return eitherWay(cell);
   if (cell.length > LONGEST_TIME) return {};
   const text = cell.toLowerCase().replace(/\s+/g, " ").replace(WEEKDAY, "");
   if (DAY_COUNT.test(text)) {

@@ -1,9 +1,6 @@
 import { CHECKLIST_STATES, PRIORITIES, STATUSES } from "./fields";
 import { releaseSchema, type Release } from "./release";
-
-const WRITTEN_TIME =
-  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const DAYS_IN_EVERY_MONTH = 28;
+import { isStoredTime } from "./times";
 
 interface ReadRows {
   rows: Release[];
@@ -48,15 +45,9 @@ function isAsWritten(value: unknown): value is Release {
     PRIORITIES.includes(row.priority) &&
     CHECKLIST_STATES.includes(row.checklistState) &&
     STATUSES.includes(row.status) &&
-    isWrittenTime(row.createdAt) &&
-    isWrittenTime(row.updatedAt)
+    isStoredTime(row.createdAt) &&
+    isStoredTime(row.updatedAt)
   );
-}
-
-function isWrittenTime(value: unknown): boolean {
-  if (typeof value !== "string" || !WRITTEN_TIME.test(value)) return false;
-  const day = Number(value.slice(8, 10));
-  return day <= DAYS_IN_EVERY_MONTH || new Date(value).getUTCDate() === day;
 }
 
 function repaired(value: unknown): Release | undefined {

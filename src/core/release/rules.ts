@@ -1,3 +1,5 @@
+import memoize from "memoize-one";
+
 import { carriedSteps } from "@/core/notes/steps";
 import { clip } from "@/utils/text";
 
@@ -6,6 +8,8 @@ import type { Release, ReleaseFields } from "./release";
 import { storedTime } from "./times";
 
 const COPY_SUFFIX = " (copy)";
+/** A bulk change stamps thousands of rows with one time. */
+const stampOf = memoize(storedTime);
 
 export function blankFields(status: Status): ReleaseFields {
   return {
@@ -54,13 +58,14 @@ export function sameFields(a: ReleaseFields, b: ReleaseFields): boolean {
 }
 
 export function newRelease(id: string, fields: ReleaseFields, now: number): Release {
-  const time = storedTime(now);
+  const time = stampOf(now);
   return { id, ...fields, createdAt: time, updatedAt: time };
 }
 
 /** `updatedAt` always increases, even if the clock went back. */
 export function revised(release: Release, changes: Partial<ReleaseFields>, now: number): Release {
-  const updatedAt = storedTime(Math.max(now, Date.parse(release.updatedAt) + 1));
+  const time = stampOf(now);
+  const updatedAt = time > release.updatedAt ? time : storedTime(Date.parse(release.updatedAt) + 1);
   return { ...release, ...changes, updatedAt };
 }
 
