@@ -1,6 +1,6 @@
 import { isBlank, singleLine, withoutHalfCharacters } from "@/utils/text";
 
-import { isStep, readLines, type NoteLine } from "./lines";
+import { isStep, MARKED_HEADING, readLines, type NoteLine } from "./lines";
 
 export const LINE_KINDS = ["line", "step"] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
@@ -13,7 +13,7 @@ export function appended(note: string, typed: string, kind: LineKind, day: strin
 
   const written = (line: NoteLine): string => {
     // A pasted checklist keeps its own steps and Markdown headings.
-    if (isStep(line) || (isChecklist && /^#+\s/.test(line.source))) return line.source;
+    if (isStep(line) || (isChecklist && MARKED_HEADING.test(line.source))) return line.source;
     if (kind === "line") return dated(line.source);
     const text = line.date ? `${line.date}: ${line.text}` : line.text;
     return `${" ".repeat(line.hasBullet ? line.indent : 0)}- [ ] ${text}`;

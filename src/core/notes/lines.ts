@@ -2,9 +2,11 @@ import { isBlank, LINE_BREAK } from "@/utils/text";
 
 const BULLET = "[-*+•◦▪‣·–—]";
 const NUMBER = String.raw`\d+(?:\.\d+)*[.)]?`;
-const STEP = new RegExp(String.raw`^(\s*(?:${BULLET}\s*)?(?:(${NUMBER})\s*)?)(\[[ xX]?\])\s`);
+const BULLETS = String.raw`\s*(?:${BULLET}\s*)*`;
+const STEP = new RegExp(String.raw`^(${BULLETS}(?:(${NUMBER})${BULLETS})?)(\[[ xX]?\])\s`);
 const LEAD_IN = new RegExp(String.raw`^\s*(${BULLET}\s+)?(?:(\d{4}-\d\d-\d\d):(?:\s+|$))?`);
-const HEADING_MARKS = /^#+\s+/;
+/** "## Stores", or "**Stores**" on a line of its own. */
+export const MARKED_HEADING = /^#+\s+(.*)|^\*\*([^*]+)\*\*:?\s*$/;
 
 interface Line {
   /** As it is stored. */
@@ -57,7 +59,7 @@ export function readLines(note: string): NoteLine[] {
 
     const [lead = "", bullet, date] = LEAD_IN.exec(source) ?? [];
     const rest = source.slice(lead.length).trim();
-    const text = bullet || date ? rest : rest.replace(HEADING_MARKS, "");
+    const text = bullet || date ? rest : rest.replace(MARKED_HEADING, "$1$2");
     const isHeading = !date && (text !== rest || /[:：]$/.test(text));
     const kind = isBlank(text) ? "blank" : isHeading ? "heading" : "plain";
     return { kind, source, text, indent, hasBullet: !!bullet, date };

@@ -23,6 +23,8 @@ test.each([
   ["\t\t* [X] Tag it", "Tag it", true],
   ["12) [x] Tag it", "Tag it", true],
   ["- 1. [ ]\u00a0Tag it", "Tag it", false],
+  ["1. - [x] Tag it", "Tag it", true],
+  ["- - [ ] Tag it", "Tag it", false],
   ["-   [ ] [`VERSION`](./VERSION)", "[`VERSION`](./VERSION)", false],
   ["• [ ] Check these files:", "Check these files:", false],
 ])("%j is a step", (line, text, isTicked) => {
@@ -73,6 +75,13 @@ test("carrying keeps only the headings that have a step before the next", () => 
   expect(carriedSteps(note.join("\r\n"))).toBe(
     "## Build\n- [ ] Bump\n  - [ ] app\nStores:\n1. [] Submit"
   );
+});
+
+test("a line that is all bold is a heading, and one that only starts so is not", () => {
+  const kept = "**Testing**\n- [ ] Tablets\n**Stores:**\n- [ ] Submit";
+  expect(carriedSteps(kept.replace("\n", "\n**Due:** Friday\n"))).toBe(kept);
+  expect(appended("", kept, "step", "2027-01-06")).toBe(kept);
+  expect(readLines(kept)[0].text).toBe("Testing");
 });
 
 test.each([
