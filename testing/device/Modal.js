@@ -1,4 +1,4 @@
-import { createElement, useEffect, useEffectEvent } from "react";
+import { createElement, useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 
 const IS_IOS = Platform.OS === "ios";
@@ -9,10 +9,11 @@ export const presented = [];
 
 /**
  * Modal as phones have it. It reports being shown a moment late. On iOS it outlasts `visible` until
- * it reports being dismissed. It complains of what can leave an invisible Modal there.
+ * it has been dismissed. It complains of what can leave an invisible Modal there.
  */
 export default function Modal(props) {
   const report = useEffectEvent((event) => props[event]?.());
+  const [isDismissed, setIsDismissed] = useState(false);
 
   useEffect(() => {
     const modal = { requestClose: () => report("onRequestClose") };
@@ -22,9 +23,12 @@ export default function Modal(props) {
 
   useEffect(() => {
     if (!props.visible && !IS_IOS) return undefined;
-    const timer = setTimeout(() => report(props.visible ? "onShow" : "onDismiss"), TRANSITION_MS);
+    const timer = setTimeout(
+      () => (props.visible ? report("onShow") : setIsDismissed(true)),
+      TRANSITION_MS
+    );
     return () => clearTimeout(timer);
   }, [props.visible]);
 
-  return props.visible || IS_IOS ? createElement("Modal", props) : null;
+  return props.visible || (IS_IOS && !isDismissed) ? createElement("Modal", props) : null;
 }

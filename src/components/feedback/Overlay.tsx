@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { Modal, Platform, Pressable, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -58,7 +58,6 @@ export function Overlay({
       visible={control.isOpen}
       onShow={() => setTimeout(() => setIsWindowReady(true), WINDOW_FOCUS_MS)}
       onRequestClose={onRequestClose}
-      onDismiss={control.onClosed}
     >
       <Pressable
         accessible={false}
@@ -89,8 +88,16 @@ export function Overlay({
         </Animated.View>
       </KeyboardAvoidingView>
       <DoubleTapGuard />
+      <UnmountReporter onUnmount={control.onGone} />
     </Modal>
   );
+}
+
+/** A Modal keeps its children until iOS has dismissed it. */
+function UnmountReporter({ onUnmount }: { onUnmount: () => void }): null {
+  const report = useEffectEvent(onUnmount);
+  useEffect(() => () => report(), []);
+  return null;
 }
 
 const useStyles = themed((palette) =>

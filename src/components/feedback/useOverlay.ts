@@ -5,7 +5,8 @@ export interface OverlayControl {
   isOpen: boolean;
   /** Closes the overlay, and runs `action` once it has gone. Only the first call counts. */
   close: (action?: () => void) => void;
-  onClosed: () => void;
+  /** The Modal has taken its content away. */
+  onGone: () => void;
 }
 
 /**
@@ -22,10 +23,10 @@ export function useOverlay(onClosed: () => void): OverlayControl {
     close: (action) => {
       if (closing.current) return;
       closing.current = { action };
-      // Only iOS takes a while, and reports the end. Elsewhere a Modal goes as it unmounts.
+      // Only iOS takes a while. Elsewhere a Modal goes as it unmounts.
       if (Platform.OS === "ios") setIsOpen(false);
       else onClosed();
     },
-    onClosed,
+    onGone: () => closing.current && onClosed(),
   };
 }
