@@ -1,3 +1,5 @@
+import { fireEvent } from "expo-router/testing-library";
+
 import {
   find,
   fire,
@@ -10,6 +12,7 @@ import {
   tap,
   tapLabel,
   type,
+  wait,
   within,
 } from "@testing/app";
 import { layoutAt } from "@testing/layout";
@@ -65,6 +68,19 @@ describe("chips", () => {
     expect(statuses.length).toBeLessThan(30);
     expect(new Set(statuses)).toEqual(new Set(["ready"]));
   });
+});
+
+test("a new view draws what fills the list's frame first, and the rest after the paint", async () => {
+  await launch(rows(...Array(20).fill({})));
+  const size = { width: 412, height: 839 };
+  const frame = (await layoutAt(size)).box("release-list");
+  await fire(find("release-list"), "layout", { nativeEvent: { layout: frame } });
+
+  fireEvent.press(find("status-chip-draft"));
+  const drawn = (await layoutAt(size)).boxes(/^release-row-/);
+  expect(drawn.filter((row) => row.bottom >= frame.bottom)).toHaveLength(1);
+  await wait();
+  expect(rowIds().length).toBeGreaterThan(drawn.length);
 });
 
 describe("search", () => {

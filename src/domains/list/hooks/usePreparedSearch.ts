@@ -5,7 +5,7 @@ import { getState } from "@/store/state";
 
 const SLICE_MS = 8;
 
-/** Folds the rows' text in short slices once the search has the focus, ahead of the first key. */
+/** Normalizes the rows' text in short slices once the search has the focus, before the first key. */
 export function usePreparedSearch(isFocused: boolean): void {
   useEffect(() => {
     if (!isFocused) return undefined;
