@@ -11,6 +11,7 @@ module.exports = defineConfig({
       name: "bench",
       testDir: "bench",
       testMatch: "*.bench.js",
+      workers: 1,
       timeout: 30 * 60_000,
       use: { actionTimeout: 30_000 },
     },
