@@ -94,6 +94,16 @@ test("the rows in sight stay there through a walk, a bulk change, its Undo and a
   await expectKept();
 });
 
+test("a walk that lifts one row after another to the top does not push the first out", async ({
+  app,
+}) => {
+  await app.launch(rows(...Array(30).fill({})));
+  await app.tap("release-row-r1");
+  for (let step = 0; step < 9; step++) await app.tap("detail-next", "pick-status-ready");
+  await app.tap("back");
+  await expect.poll(async () => (await app.sight()).entries[0].id).toBe("r0");
+});
+
 test("Show brings a saved release into sight, however far down it is", async ({ app }) => {
   await app.launch(manyRows(400), {
     "settings.v1": { isGrouped: true, foldedStatuses: ["draft"] },

@@ -15,7 +15,9 @@ const SAME_OFFSET = 1.5;
 export class PlaceKeeper {
   private entries: readonly Entry[] | null | undefined;
   private width = 0;
+  /** As the user last saw them, which under another screen may be many changes ago. */
   private inSight: Placed[] = [];
+  private isCovered = false;
   private anchor: Anchor | undefined;
   /** Where the list is, or is on its way to. */
   private offset = 0;
@@ -24,6 +26,15 @@ export class PlaceKeeper {
 
   want(place: { id: string; top: number } | "top"): void {
     this.wanted = place;
+  }
+
+  cover(): void {
+    this.isCovered = true;
+  }
+
+  uncover(list: EntryList | null): void {
+    this.isCovered = false;
+    if (list && this.hasArrived(list)) this.settle(list);
   }
 
   afterLayout(list: EntryList): void {
@@ -81,7 +92,7 @@ export class PlaceKeeper {
     const inSight = entriesInSight(list);
     const { held, pinned: wasPinned } = useList.getState();
     // A swiped row is about to move, and must not take the list along.
-    this.inSight = inSight.filter(({ entry }) => !held?.rows.has(entry.id));
+    if (!this.isCovered) this.inSight = inSight.filter(({ entry }) => !held?.rows.has(entry.id));
 
     const pinned = pinnedSection(list.props.data ?? [], inSight, list.getLayout(0)?.height ?? 0);
     if (pinned !== wasPinned) useList.setState({ pinned });

@@ -1,4 +1,5 @@
-import { useEffect, useState, type RefObject } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useState, type RefObject } from "react";
 
 import type { Section } from "@/core/view/filter";
 import { selectViewKey } from "@/store/selectors";
@@ -36,6 +37,13 @@ export function useListPlace(listRef: RefObject<EntryList | null>): ListPlace {
         }
       }),
     [keeper]
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      keeper.uncover(listRef.current);
+      return () => keeper.cover();
+    }, [keeper, listRef])
   );
 
   return {
