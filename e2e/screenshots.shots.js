@@ -2,7 +2,12 @@ const { test } = require("./support/app");
 const { SCENES, stage } = require("./support/scenes");
 
 /** The pictures in the manual, and the theme of each. */
-const PICTURES = { list: "light", grouped: "dark", detail: "light", "quick-change": "dark" };
+const PICTURES = {
+  list: "light",
+  grouped: "dark",
+  "detail-steps": "light",
+  "quick-change": "dark",
+};
 
 for (const [name, colorScheme] of Object.entries(PICTURES)) {
   test(name, async ({ app, page }) => {
