@@ -11,7 +11,7 @@ import { UnsavedNotice } from "@/domains/editing";
 import { DamageNotice } from "@/navigation/DamageNotice";
 import { useNotebook } from "@/store/state";
 import { toggleGrouping, toggleSort } from "@/store/viewActions";
-import { flexRow, MAX_BAR_TEXT_SCALE, spacing } from "@/theme/tokens";
+import { flexRow, MAX_BAR_TEXT_SCALE, MIN_TOUCH_SIZE, spacing } from "@/theme/tokens";
 
 import { openPrompt } from "../store/state";
 
@@ -63,7 +63,12 @@ function SortToggle(): ReactNode {
     settings.sortMode === "priority" ? "Priority" : "Updated"
   );
   return (
-    <Chip label={`Sorted by ${name}`} onPress={toggleSort} testID="sort-toggle">
+    <Chip
+      label={`Sorted by ${name}`}
+      onPress={toggleSort}
+      testID="sort-toggle"
+      style={styles.toggle}
+    >
       <Icon name="swap-vertical" color="text" size="small" />
       <Text variant="label">{name}</Text>
     </Chip>
@@ -74,7 +79,13 @@ function GroupToggle(): ReactNode {
   const isOn = useNotebook(({ settings }) => settings.isGrouped);
   const color = isOn ? "primary" : "text";
   return (
-    <Chip label="Group by status" isOn={isOn} onPress={toggleGrouping} testID="group-toggle">
+    <Chip
+      label="Group by status"
+      isOn={isOn}
+      onPress={toggleGrouping}
+      testID="group-toggle"
+      style={styles.toggle}
+    >
       <Icon name="layers-outline" color={color} size="small" />
       <Text variant="label" color={color}>
         Group
@@ -88,5 +99,7 @@ const styles = StyleSheet.create({
   sideBySide: { ...flexRow },
   half: { flex: 1 },
   tools: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  // As tall as the search field, whose border lies outside its input.
+  toggle: { minHeight: MIN_TOUCH_SIZE + 2 },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
 });
