@@ -72,6 +72,26 @@ test("a sheet holds the focus, shows it, and gives it back on Escape", async ({ 
   await expect(app.id("row-status-r0")).toBeFocused();
 });
 
+test("Escape closes a dialog from the moment that it opens", async ({ app, page }) => {
+  await app.launch(rows({}));
+  await title(page, 0).focus();
+  const hadOpened = await page.evaluate(async () => {
+    const send = async (key) => {
+      for (const type of ["keydown", "keyup"]) {
+        document.activeElement.dispatchEvent(new KeyboardEvent(type, { key, bubbles: true }));
+        await Promise.resolve();
+      }
+    };
+    await send("Delete");
+    const isOpen = !!document.querySelector("[data-testid=confirm-accept]");
+    await send("Escape");
+    return isOpen;
+  });
+  expect(hadOpened).toBe(true);
+  await expect(app.id("confirm-accept")).toHaveCount(0);
+  await expect(title(page, 0)).toBeFocused();
+});
+
 test("a step is a checkbox that the space bar ticks, and Enter adds the next", async ({
   app,
   page,

@@ -10,7 +10,7 @@ import { usePressRecorder } from "../ui/doubleTap";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { IsWindowReady } from "../ui/windowReady";
 
-import { useCompositionEscape } from "./useCompositionEscape";
+import { useCloseKey } from "./useCloseKey";
 import { useOpenerFocus } from "./useOpenerFocus";
 import type { OverlayControl } from "./useOverlay";
 
@@ -41,7 +41,7 @@ export function Overlay({
   const styles = useStyles();
   const [isWindowReady, setIsWindowReady] = useState(Platform.OS !== "android");
   const recordPress = usePressRecorder();
-  useCompositionEscape();
+  const onCloseKey = useCloseKey(onRequestClose);
   useOpenerFocus();
   const { top, left, right } = useSafeAreaInsets();
   const drop = useSharedValue(RISE);
@@ -57,7 +57,7 @@ export function Overlay({
       aria-label={label}
       visible={control.isOpen}
       onShow={() => setTimeout(() => setIsWindowReady(true), WINDOW_FOCUS_MS)}
-      onRequestClose={onRequestClose}
+      onRequestClose={onCloseKey}
     >
       <Pressable
         accessible={false}
