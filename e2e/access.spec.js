@@ -43,3 +43,21 @@ for (const [name, scene] of Object.entries(SCENES)) {
     expect(await page.evaluate(clippedText)).toEqual([]);
   });
 }
+
+for (const name of ["list", "bulk-sheet", "editor"]) {
+  test(`${name} keeps the words of its title whole on a phone zoomed to 200%`, async ({
+    app,
+    page,
+  }) => {
+    await stage(app, SCENES[name]);
+    await page.setViewportSize({ width: 206, height: 420 });
+    const linesOfLastWord = ({ firstChild: text }) => {
+      const range = new Range();
+      range.setStart(text, text.data.lastIndexOf(" ") + 1);
+      range.setEnd(text, text.length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size;
+    };
+    const title = page.locator("[role=heading]").filter({ visible: true }).first();
+    await expect.poll(() => title.evaluate(linesOfLastWord)).toBe(1);
+  });
+}

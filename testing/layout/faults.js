@@ -5,6 +5,8 @@ import { marginOf } from "./styles";
 const MIN_TOUCH_SIZE = 44;
 const SMALLEST_SCROLLER = 2 * MIN_TOUCH_SIZE;
 const MOST_STRETCH = 1.5;
+/** A word of this many letters has to fit on a line. */
+const ORDINARY_WORD = 9;
 /** Less than this is rounding. */
 const SLACK = 0.5;
 
@@ -29,6 +31,8 @@ function isControl({ kind, props, children }) {
   const isBackdrop = children.length === 0;
   return props.onClick !== undefined && !isBackdrop;
 }
+
+const isShown = (box) => ancestorsOf(box).every(({ style }) => style.visibility !== "hidden");
 
 /** Spans its parent from top to bottom, so it is meant to lie over or under its siblings. */
 function isCover({ style: { position, inset, top = inset, bottom = inset } }) {
@@ -76,10 +80,17 @@ function escapeOf(frame, containers, allowanceOf = () => 0) {
 const outside = (control) => escapeOf(control, ancestorsOf(control));
 
 function spilled(text) {
-  if (ancestorsOf(text).some(({ style }) => style.visibility === "hidden")) return;
   // A negative margin nudges text on purpose. A control has to stay whole for touches.
   const nudge = ({ style }, side) => Math.max(0, -marginOf(style, side));
   return escapeOf(text.ink, [text, ...ancestorsOf(text)], nudge);
+}
+
+function split({ ink }) {
+  const part = ink.lines
+    .filter(({ splitsWord }) => splitsWord)
+    .map(({ runs }) => runs.map(({ text }) => text).join(""))
+    .find(({ length }) => length < ORDINARY_WORD);
+  return part && `breaks a word after "${part}"`;
 }
 
 function overlapping(control, at, controls) {
@@ -130,6 +141,7 @@ export function faultsIn(root) {
   const boxes = flattened(root);
   const controls = boxes.filter(isControl);
   const ofKind = (kind) => boxes.filter((box) => box.kind === kind);
+  const texts = ofKind("text").filter(isShown);
   const check = (kind, rule, subjects) =>
     subjects.flatMap((box, at) => {
       const detail = rule(box, at, subjects);
@@ -141,7 +153,8 @@ export function faultsIn(root) {
     ...check("overlapping", overlapping, controls),
     ...check("stretched", stretched, controls),
     ...check("small", small, controls),
-    ...check("spilled", spilled, ofKind("text")),
+    ...check("spilled", spilled, texts),
+    ...check("split", split, texts),
     ...check("squeezed", squeezed, ofKind("scroller")),
   ];
 }

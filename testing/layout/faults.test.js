@@ -73,6 +73,14 @@ test.each([
     ),
   ],
   [
+    'split: a breaks a word after "selec"',
+    () => (
+      <Box width={35}>
+        <Text testID="a">40 selected</Text>
+      </Box>
+    ),
+  ],
+  [
     "squeezed: a shows 28 of its content's 300",
     () => (
       <>

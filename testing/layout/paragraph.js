@@ -29,8 +29,9 @@ function* breakLines(runs, room) {
       continue;
     }
     while (glyphs.length > 0 && glyph.text !== " " && width + glyph.width > room + ROUNDING) {
-      const end = glyphs.findLastIndex(mayEndLine) + 1 || glyphs.length;
-      yield { glyphs: trimmed(glyphs.slice(0, end)), untilEdge: glyphs };
+      const wordStart = glyphs.findLastIndex(mayEndLine) + 1;
+      const end = wordStart || glyphs.length;
+      yield { glyphs: trimmed(glyphs.slice(0, end)), untilEdge: glyphs, splitsWord: !wordStart };
       glyphs = glyphs.slice(end);
       width = widthOf(glyphs);
     }
@@ -66,7 +67,10 @@ function typeset(runs, maxLines, room) {
     }
     broken.push(line);
   }
-  const lines = broken.map(({ glyphs }) => lineOf(glyphs, runs[0]));
+  const lines = broken.map(({ glyphs, splitsWord }) => ({
+    ...lineOf(glyphs, runs[0]),
+    splitsWord,
+  }));
   return {
     lines,
     width: Math.max(...lines.map(({ width }) => width)),

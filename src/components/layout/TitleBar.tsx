@@ -12,7 +12,10 @@ import {
 
 import { MaxTextScale, Text } from "../ui/Text";
 
-import { useIsNarrow } from "./useBreakpoint";
+import { useBarTextScale, useIsNarrow } from "./useBreakpoint";
+
+/** The longest word in the app's own titles. The bar wraps before it leaves a title less. */
+const WORD_WIDTH = 76;
 
 interface TitleBarProps {
   title: string;
@@ -33,13 +36,14 @@ export function TitleBar({
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const side = [styles.side, !isNarrow && !onCutChange && styles.equalSide];
+  const minWidth = WORD_WIDTH * useBarTextScale();
   const numberOfLines = onCutChange && 1;
   return (
     <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
       <View style={styles.bar}>
         <View style={styles.content}>
           <View style={side}>{leading}</View>
-          <View style={styles.titles}>
+          <View style={[styles.titles, !onCutChange && { minWidth }]}>
             <Text
               role="heading"
               variant="heading"
@@ -82,11 +86,18 @@ export function TitleBar({
 const useStyles = themed((palette) =>
   StyleSheet.create({
     bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.divider },
-    content: { ...flexRow, ...centeredColumn, minHeight: 56, paddingHorizontal: spacing.sm },
+    content: {
+      ...flexRow,
+      ...centeredColumn,
+      flexWrap: "wrap",
+      alignContent: "center",
+      minHeight: 56,
+      paddingHorizontal: spacing.sm,
+    },
     side: { ...flexRow, minWidth: MIN_TOUCH_SIZE },
     // Equal sides centre the title.
     equalSide: { minWidth: 108 },
-    trailing: { justifyContent: "flex-end" },
+    trailing: { justifyContent: "flex-end", marginStart: "auto" },
     titles: { flex: 1 },
     centered: { textAlign: "center" },
     probe: {
